@@ -66,6 +66,12 @@ module.exports = {
   },
   overrides: [
     {
+      // The code has no Flow syntax, so ESLint's own parser replaces the slower Babel parser.
+      files: ['*.js'],
+      parser: 'espree',
+      parserOptions: { ecmaVersion: 2022, sourceType: 'module' },
+    },
+    {
       files: ['apps/mobile/src/**'],
       excludedFiles: ['apps/mobile/src/device/**'],
       rules: {
