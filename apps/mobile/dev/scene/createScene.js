@@ -1,6 +1,6 @@
 /**
- * A scriptable putting green, seen through a pinhole camera as luma frames. Its clock advances
- * only when a frame is rendered. It starts with a ball at rest, 3 m from the hole.
+ * A scriptable putting green, seen through a pinhole camera as luma frames. Its clock counts
+ * frames. It starts with a ball at rest, 3 m from the hole.
  *
  * Every action starts at the current time and returns at least `{durationMs}`:
  *
@@ -79,6 +79,9 @@ export default function createScene(options) {
       for (let index = 0; index < frameCount; index += 1) {
         onFrame(renderFrame());
       }
+    },
+    skipFrame() {
+      timeMs += 1000 / settings.fps;
     },
 
     getTimeMs: () => timeMs,

@@ -3,6 +3,7 @@
  * target line, y toward the hole, z up. Camera axes are the buffer's: x right, y down, z forward.
  */
 
+import { addScaled, computeDot } from '../../src/analysis/geometry/vector';
 import { toRadians } from '../../src/domain/puttMetrics';
 import { getUprightSize } from '../../src/domain/viewMapping';
 
@@ -19,11 +20,7 @@ export const POSES = {
 };
 
 export function addVectors(a, b, scale = 1) {
-  return [a[0] + b[0] * scale, a[1] + b[1] * scale, a[2] + b[2] * scale];
-}
-
-export function computeDotProduct(a, b) {
-  return a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
+  return addScaled(a, b, scale);
 }
 
 /** Rotates two perpendicular axes in their plane, turning `first` toward `second`. */
@@ -62,7 +59,7 @@ export function createPinholeCamera({ pose, rotationDeg, isMirrored }) {
   const focalLengthPx = UPRIGHT_SIZE.height / 2 / Math.tan(toRadians(FIELD_OF_VIEW_DEG / 2));
   const axes = computeAxes(pose, rotationDeg, isMirrored);
 
-  const toCameraDirection = direction => axes.map(axis => computeDotProduct(axis, direction));
+  const toCameraDirection = direction => axes.map(axis => computeDot(axis, direction));
   const toCameraPoint = point => toCameraDirection(addVectors(point, pose.position, -1));
   const toPixel = ([x, y, z]) => [
     width / 2 + (focalLengthPx * x) / z,

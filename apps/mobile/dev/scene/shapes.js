@@ -3,9 +3,10 @@
  * picture both draw these shapes, so an overlay on one registers with the other.
  *
  * A shape is `{id, points, colour, opacity?, blurPx?}`, where `points` is a convex outline in
- * pixels. The ball has `sphereCentre`, in camera axes, in place of a colour.
+ * pixels. The ball is `{id, point, radiusPx, sphereCentre}`, with its centre in camera axes.
  */
 
+import { computeCross } from '../../src/analysis/geometry/vector';
 import { HOLE_RADIUS_M } from '../../src/domain/puttMetrics';
 import { addVectors } from './pinholeCamera';
 
@@ -13,6 +14,8 @@ export const BALL_RADIUS_M = 0.04267 / 2;
 export const HOLE_POSITION = [0, 3, 0];
 export const STRIPE_WIDTH_M = 0.16;
 
+// At its true size, the cup would be under two points tall in the preview.
+const CUP_RADIUS_M = 1.7 * HOLE_RADIUS_M;
 const SHADOW = { colour: '#0B3B2A', opacity: 0.5, blurPx: 5 };
 const STEEL = ['#7C8594', '#929BAA', '#B6BDC9'];
 const LEATHER = ['#1B1F27', '#242934', '#343B49'];
@@ -27,9 +30,7 @@ function buildDisc(camera, centre, radiusM) {
 
 /** Returns the outline of a thin cylinder. */
 function buildRod(camera, start, end, radiusM) {
-  const [ax, ay, az] = addVectors(end, start, -1);
-  const [bx, by, bz] = addVectors(start, camera.position, -1);
-  const side = [ay * bz - az * by, az * bx - ax * bz, ax * by - ay * bx];
+  const side = computeCross(addVectors(end, start, -1), addVectors(start, camera.position, -1));
   const scale = radiusM / Math.hypot(...side);
   return camera.projectPolygon([
     addVectors(start, side, scale),
@@ -150,8 +151,8 @@ export function buildHoleShapes(camera) {
   const pinShadow = [toWorld(0, 0.03, 0), toWorld(0.4, -0.16, 0), toWorld(0, -0.06, 0)];
   return [
     { id: 'pinShadow', ...SHADOW, opacity: 0.25, points: camera.projectPolygon(pinShadow) },
-    { id: 'rim', colour: '#E4F2DC', points: buildDisc(camera, HOLE_POSITION, 1.6 * HOLE_RADIUS_M) },
-    { id: 'cup', colour: '#0A1222', points: buildDisc(camera, HOLE_POSITION, HOLE_RADIUS_M) },
+    { id: 'rim', colour: '#E4F2DC', points: buildDisc(camera, HOLE_POSITION, 1.3 * CUP_RADIUS_M) },
+    { id: 'cup', colour: '#0A1222', points: buildDisc(camera, HOLE_POSITION, CUP_RADIUS_M) },
     { id: 'flag', colour: '#FF8236', points: camera.projectPolygon(flag) },
     { id: 'pin', colour: '#FFFFFF', points: buildRod(camera, HOLE_POSITION, flag[0], 0.007) },
   ];
