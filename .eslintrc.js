@@ -57,10 +57,12 @@ module.exports = {
         ],
       },
     ],
-    // The resolver does not read the `exports` field, which is the only entry of these packages.
+    // The resolver does not read `exports`, which is this package's only entry point.
     'import/no-unresolved': ['error', { ignore: ['^@react-native/metro-config$'] }],
     'import/prefer-default-export': 'off',
     'no-restricted-syntax': ['error', 'ForInStatement', 'LabeledStatement', 'WithStatement'],
+    'react/forbid-prop-types': 'off',
+    'react/jsx-props-no-spreading': 'off',
     'react/jsx-filename-extension': ['error', { extensions: ['.js'] }],
     'react/require-default-props': ['error', { functions: 'defaultArguments' }],
   },
@@ -94,9 +96,13 @@ module.exports = {
       },
     },
     {
-      // The frame worklet updates preallocated state, because allocation per frame drops frames.
+      // For speed on Hermes, pixel loops update preallocated state and truncate with `| 0`.
       files: ['apps/mobile/src/analysis/**'],
-      rules: { 'no-param-reassign': ['error', { props: false }] },
+      rules: {
+        'no-bitwise': ['error', { int32Hint: true }],
+        'no-continue': 'off',
+        'no-param-reassign': ['error', { props: false }],
+      },
     },
     {
       files: ['**/{__tests__,dev,e2e,scripts,test}/**', '*.config.js'],
