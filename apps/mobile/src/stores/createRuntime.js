@@ -1,0 +1,48 @@
+/** Builds the app's services and stores on the adapters that the entry point supplies. */
+
+import createI18n from '../i18n/createI18n';
+import createPremiumStore from './premiumStore';
+import createSettingsStore from './settingsStore';
+import createToastStore from './toastStore';
+
+export default function createRuntime(adapters) {
+  const i18n = createI18n(adapters.locale.getLocale().language);
+  const toast = createToastStore();
+  const settings = createSettingsStore({
+    ...adapters,
+    onSaveError: ({ retrySave }) =>
+      toast.getState().showToast({
+        tone: 'error',
+        message: i18n.t('settingsSaveError'),
+        actionLabel: i18n.t('retry'),
+        onAction: retrySave,
+      }),
+  });
+  const premium = createPremiumStore(adapters);
+
+  settings.subscribe(({ language }) => {
+    if (language !== i18n.language) {
+      i18n.changeLanguage(language);
+    }
+  });
+
+  return {
+    i18n,
+    services: adapters,
+    stores: { premium, settings, toast },
+
+    /** Reads what the first screen needs. Rejects when storage cannot be read. */
+    async loadState() {
+      await settings.getState().loadSettings();
+    },
+
+    /** Starts background work, and returns the function that stops it. */
+    startListeners() {
+      const stopFunctions = [
+        premium.getState().watchEntitlement(),
+        adapters.locale.addLocaleListener(settings.getState().refreshDefaults),
+      ];
+      return () => stopFunctions.forEach(stopListener => stopListener());
+    },
+  };
+}
