@@ -1,0 +1,3 @@
+import PropTypes from 'prop-types';
+
+export const stylePropType = PropTypes.oneOfType([PropTypes.object, PropTypes.array]);
