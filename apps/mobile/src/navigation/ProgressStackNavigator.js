@@ -1,0 +1,13 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import ProgressHomeScreen from '../screens/progress/ProgressHomeScreen';
+import { STACK_NAVIGATOR_PROPS } from './stackOptions';
+
+const Stack = createNativeStackNavigator();
+
+export default function ProgressStackNavigator() {
+  return (
+    <Stack.Navigator {...STACK_NAVIGATOR_PROPS}>
+      <Stack.Screen name="ProgressHome" component={ProgressHomeScreen} />
+    </Stack.Navigator>
+  );
+}
