@@ -1,0 +1,99 @@
+/** The controls beside the phone frame: they operate the fakes, and show speech and shares. */
+
+import PropTypes from 'prop-types';
+import { useStore } from 'zustand';
+import ActionButtons from './ActionButtons';
+import ChoiceControl from './ChoiceControl';
+import GolferControls from './GolferControls';
+
+function ControlPanel({ services, outputStore }) {
+  const { billing, camera, files, keyValueStorage, locale, network } = services;
+  const { utterance, share } = useStore(outputStore);
+
+  return (
+    <>
+      <GolferControls controls={camera.controls} />
+      <fieldset>
+        <legend>Camera</legend>
+        <ChoiceControl
+          label="Permission"
+          options={{ Allow: 'granted', Deny: 'denied' }}
+          onChange={camera.controls.setPermission}
+        />
+        <ChoiceControl
+          label="Hardware"
+          options={{ Present: true, Missing: false }}
+          onChange={camera.controls.setCameraAvailable}
+        />
+        <ChoiceControl
+          label="Frame rate"
+          options={{ '240 fps': 240, '120 fps': 120, '60 fps': 60, '30 fps': 30 }}
+          onChange={camera.controls.setFrameRate}
+        />
+        <ChoiceControl
+          label="Light"
+          options={{ Daylight: 1, Dim: 0.1 }}
+          onChange={camera.controls.setLight}
+        />
+        <ActionButtons
+          actions={{
+            'Fail next recording': camera.controls.failNextRecording,
+            'Fail camera': camera.controls.failCamera,
+          }}
+        />
+      </fieldset>
+      <fieldset>
+        <legend>Phone</legend>
+        <ChoiceControl
+          label="Connection"
+          options={{ 'Wi-Fi': 'wifi', Cellular: 'cellular', Offline: 'none' }}
+          onChange={network.controls.setConnectionType}
+        />
+        <ChoiceControl
+          label="Free storage"
+          options={{ '20 GB': 20e9, '150 MB': 150e6 }}
+          onChange={files.controls.setFreeBytes}
+        />
+        <ChoiceControl
+          label="Saving"
+          options={{ Succeeds: false, Fails: true }}
+          onChange={keyValueStorage.controls.setWritesFailing}
+        />
+        <ChoiceControl
+          label="Region"
+          options={{ Korea: 'KR', 'United States': 'US' }}
+          onChange={region => locale.controls.updateLocale({ region })}
+        />
+      </fieldset>
+      <fieldset>
+        <legend>Store</legend>
+        <ChoiceControl
+          label="Purchase"
+          options={{ Granted: 'grant', Refused: 'refuse', Unreachable: 'unreachable' }}
+          onChange={billing.controls.setOutcome}
+        />
+        <ActionButtons actions={{ 'Expire subscription': billing.controls.expireEntitlement }} />
+      </fieldset>
+      <fieldset>
+        <legend>Output</legend>
+        <p>Spoken: {utterance?.text ?? 'nothing yet'}</p>
+        <p>Shared: {share ? share.message : 'nothing yet'}</p>
+        {share && (
+          <a
+            download={share.fileName}
+            href={share.uri ?? `data:${share.mimeType},${encodeURIComponent(share.text)}`}
+          >
+            {share.fileName}
+          </a>
+        )}
+      </fieldset>
+    </>
+  );
+}
+
+ControlPanel.propTypes = {
+  services: PropTypes.object.isRequired,
+  outputStore: PropTypes.object.isRequired,
+};
+
+export default ControlPanel;

@@ -1,0 +1,13 @@
+/** The listeners of one event. `addListener` returns the function that removes the listener. */
+export default function createListenerSet() {
+  const listeners = new Set();
+  return {
+    addListener(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    notifyListeners: value => listeners.forEach(listener => listener(value)),
+  };
+}
