@@ -2,6 +2,7 @@ import uuid
 from typing import ClassVar, Self
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
+from django.core.validators import RegexValidator
 from django.db import models
 from django.db.models import Q
 from django.db.models.functions import Lower
@@ -10,6 +11,13 @@ from django.utils import timezone
 from common.constraints import build_choices_constraint
 
 DEFAULT_LOCALE = "en"
+
+validate_locale = RegexValidator(
+    r"^[A-Za-z]{2,3}(-[A-Za-z0-9]{1,8})*\Z", "Expected a language tag such as en or ko-KR."
+)
+validate_region = RegexValidator(
+    r"^([A-Za-z]{2}|[0-9]{3})?\Z", "Expected a region code such as KR, or an empty string."
+)
 
 
 class Units(models.TextChoices):
@@ -27,9 +35,9 @@ class User(AbstractBaseUser):
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
     email = models.EmailField(unique=True, null=True, blank=True)
-    locale = models.CharField(max_length=35, default=DEFAULT_LOCALE)
+    locale = models.CharField(max_length=35, default=DEFAULT_LOCALE, validators=[validate_locale])
     units = models.CharField(choices=Units, default=Units.METRIC)
-    region = models.CharField(max_length=3, blank=True)
+    region = models.CharField(max_length=3, blank=True, validators=[validate_region])
     handedness = models.CharField(choices=Handedness, default=Handedness.RIGHT)
     is_premium = models.BooleanField(default=False)
     is_active = models.BooleanField(default=True)

@@ -1,7 +1,16 @@
 import os
 
+from channels.routing import ProtocolTypeRouter
 from django.core.asgi import get_asgi_application
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
 
-application = get_asgi_application()
+# Loads the app registry, which the imports below need.
+django_application = get_asgi_application()
+
+from common.body_limit import BodyLimitMiddleware  # noqa: E402
+from sync.routing import websocket_router  # noqa: E402
+
+application = ProtocolTypeRouter(
+    {"http": BodyLimitMiddleware(django_application), "websocket": websocket_router}
+)

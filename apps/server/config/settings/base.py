@@ -15,7 +15,12 @@ INSTALLED_APPS = [
     "django.contrib.postgres",
     "rest_framework",
     "drf_spectacular",
+    "common",
     "accounts",
+    "practice",
+    "clips",
+    "sync",
+    "coaching",
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
@@ -38,16 +43,50 @@ MAX_CLIP_BYTES = 100 * MEGABYTE
 CLIP_QUOTA_BYTES: int = env.int("CLIP_QUOTA_MB", 20 * 1024) * MEGABYTE
 
 REST_FRAMEWORK: dict[str, Any] = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.BearerAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_PARSER_CLASSES": ["common.negotiation.Utf8JsonParser"],
+    "DEFAULT_CONTENT_NEGOTIATION_CLASS": "common.negotiation.FirstRendererNegotiation",
+    "DEFAULT_METADATA_CLASS": None,
+    "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
+    "EXCEPTION_HANDLER": "common.exception_handlers.handle_api_exception",
+    "DEFAULT_THROTTLE_CLASSES": ["rest_framework.throttling.ScopedRateThrottle"],
     "DEFAULT_THROTTLE_RATES": {"code_request": "30/hour", "code_verification": "100/hour"},
     # With the default of None, a client chooses its own throttle key through X-Forwarded-For.
     "NUM_PROXIES": 0,
+    # Validation messages quote their input, and a lone surrogate has no UTF-8 encoding.
+    "UNICODE_JSON": False,
+}
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Holeward API",
+    "DESCRIPTION": "Accounts, record sync, clip storage and coaching. See docs/server.md.",
+    "VERSION": "1.0.0",
+    "COMPONENT_SPLIT_REQUEST": True,
+    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "GET_LIB_DOC_EXCLUDES": "common.schema.get_docstring_exclusions",
+    # Without the default hook, enums stay inline and need no unique names.
+    "POSTPROCESSING_HOOKS": [],
 }
 
 SIMPLE_JWT = {
     "ACCESS_TOKEN_LIFETIME": timedelta(minutes=15),
     "REFRESH_TOKEN_LIFETIME": timedelta(days=365),
+}
+
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_TASK_ACKS_LATE = True
+CELERY_TASK_REJECT_ON_WORKER_LOST = True
+CELERY_BEAT_SCHEDULE = {
+    task_name: {"task": task_name, "schedule": timedelta(minutes=15)}
+    for task_name in [
+        "accounts.tasks.delete_expired_credentials",
+        "clips.tasks.discard_abandoned_uploads",
+        "clips.tasks.delete_orphaned_clips",
+        "accounts.tasks.purge_deleted_accounts",
+    ]
 }
 
 LOGGING = {

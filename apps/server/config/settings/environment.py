@@ -1,10 +1,19 @@
 """Builders for the settings that come from environment variables."""
 
+import os
 from typing import Any
 
 import environ
+from django.core.exceptions import ImproperlyConfigured
 
 env = environ.Env()
+
+
+def require_variable(name: str) -> str:
+    value = os.environ.get(name, "").strip()
+    if not value:
+        raise ImproperlyConfigured(f"Set the {name} environment variable")
+    return value
 
 
 def build_databases(url: str) -> dict[str, Any]:
