@@ -19,13 +19,15 @@ const MIN_LAG_MS = 2 * MIN_READING_INTERVAL_MS;
 const READING_COUNT = 3;
 const MAX_FRAME_GAP_MS = 250;
 const TRACE_DURATION_MS = 3600;
+const INITIAL_NOISE_LUMA = 4;
+const NOISE_ADAPTATION_RATE = 0.25;
 const MIN_CHANGED_COUNT = 3;
 const MIN_TOTAL_LUMA = 12;
 
 export function createMotionTrace() {
   'worklet';
 
-  return { readings: [], entries: [] };
+  return { readings: [], entries: [], noiseLuma: INITIAL_NOISE_LUMA };
 }
 
 /** Adds the motion up to `frame` to `trace`, unless the last reading is too recent. */
@@ -53,7 +55,8 @@ export function extendMotionTrace(trace, strip, frame) {
     return;
   }
 
-  const change = measureStripChange(strip, previous.lumas, lumas);
+  const change = measureStripChange(strip, previous.lumas, lumas, trace.noiseLuma);
+  trace.noiseLuma += NOISE_ADAPTATION_RATE * (change.noiseLuma - trace.noiseLuma);
   entries.push({
     timeMs: (previous.timestampMs + timestampMs) / 2,
     endMs: timestampMs,
@@ -65,4 +68,31 @@ export function extendMotionTrace(trace, strip, frame) {
   while (entries[0].endMs < timestampMs - TRACE_DURATION_MS) {
     entries.shift();
   }
+}
+
+/**
+ * Returns the mean rate of the entries strictly between `startMs` and `endMs`, and their position
+ * and spread weighted by rate. Without motion, position and spread are NaN and fail any comparison.
+ */
+export function averageMotion(entries, startMs, endMs) {
+  'worklet';
+
+  let entryCount = 0;
+  let rateSum = 0;
+  let distanceSum = 0;
+  let spreadSum = 0;
+  for (let index = entries.length - 1; index >= 0 && entries[index].timeMs > startMs; index -= 1) {
+    const entry = entries[index];
+    if (entry.timeMs < endMs) {
+      entryCount += 1;
+      rateSum += entry.lumaPerMs;
+      distanceSum += entry.lumaPerMs * entry.distanceM;
+      spreadSum += entry.lumaPerMs * entry.spreadM;
+    }
+  }
+  return {
+    lumaPerMs: rateSum / Math.max(1, entryCount),
+    distanceM: distanceSum / rateSum,
+    spreadM: spreadSum / rateSum,
+  };
 }

@@ -2,16 +2,20 @@
 
 import { createMotionTrace, extendMotionTrace } from './motionTrace';
 import { createSampleStrip } from './sampleStrip';
-import { findCompletedStrokeMs, hasApproach } from './strokeDetection';
+import { findCompletedStrokeMs, hasApproach, isStill } from './strokeDetection';
 import { computeTempo } from './strokeTempo';
 
-// Longer than a backstroke stays out of view.
-const MIN_STILL_MS = 700;
+const MIN_STROKE_INTERVAL_MS = 500;
 
 export function createStrokeMonitor() {
   'worklet';
 
-  return { groundFrame: null, strip: null, trace: createMotionTrace(), reportedStrokeMs: null };
+  return {
+    groundFrame: null,
+    strip: null,
+    trace: createMotionTrace(),
+    reportedStrokeMs: -Infinity,
+  };
 }
 
 /** Watches the line of `groundFrame` from the next frame on, and discards the recorded motion. */
@@ -36,13 +40,11 @@ export function recordStrokeFrame(monitor, frame) {
   extendMotionTrace(monitor.trace, monitor.strip, frame);
 }
 
-/** Returns whether nothing has moved on the line for `MIN_STILL_MS`. */
+/** Returns whether no stroke is under way, so that an interruption would cut none. */
 export function isPutterStill(monitor) {
   'worklet';
 
-  const { entries } = monitor.trace;
-  const newest = entries[entries.length - 1];
-  return !entries.some(entry => entry.isMoving && newest.endMs - entry.endMs < MIN_STILL_MS);
+  return isStill(monitor.trace.entries);
 }
 
 /** Returns the impact time of a stroke that the last frame completed, once; otherwise null. */
@@ -50,7 +52,7 @@ export function detectStroke(monitor) {
   'worklet';
 
   const impactMs = findCompletedStrokeMs(monitor.trace.entries);
-  if (impactMs === null || impactMs === monitor.reportedStrokeMs) {
+  if (impactMs === null || Math.abs(impactMs - monitor.reportedStrokeMs) < MIN_STROKE_INTERVAL_MS) {
     return null;
   }
   monitor.reportedStrokeMs = impactMs;

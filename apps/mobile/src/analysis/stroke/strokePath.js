@@ -11,41 +11,13 @@
  * @property {number} pauseMs Longest time without visible motion during the turn.
  */
 
-const FORWARD_PEAK_WINDOW_MS = 250;
-// Below this fraction of the forward stroke's peak rate, noise can dominate an entry's position.
-const MIN_RATE_FRACTION = 0.06;
+import { listHeadPositions } from './headPositions';
+
 const MIN_LENGTH_M = 0.02;
 const MIN_FORWARD_MS = 120;
 // Fractions of the stroke's length.
 const TAKEAWAY_FRACTION = 0.4;
 const TURN_FRACTION = 0.65;
-
-/** Returns the position of each clearly moving entry, averaged with its neighbours. */
-function listHeadPositions(entries, impactMs) {
-  'worklet';
-
-  const forwardRates = entries
-    .filter(entry => entry.timeMs > impactMs - FORWARD_PEAK_WINDOW_MS && entry.isMoving)
-    .map(entry => entry.lumaPerMs);
-  if (forwardRates.length === 0) {
-    return [];
-  }
-  const minRate = MIN_RATE_FRACTION * Math.max(...forwardRates);
-  const positions = [];
-  entries.forEach((entry, index) => {
-    if (entry.isMoving && entry.lumaPerMs >= minRate) {
-      const before = entries[index - 1] ?? entry;
-      const after = entries[index + 1] ?? entry;
-      const moment =
-        before.lumaPerMs * before.distanceM +
-        entry.lumaPerMs * entry.distanceM +
-        after.lumaPerMs * after.distanceM;
-      const weight = before.lumaPerMs + entry.lumaPerMs + after.lumaPerMs;
-      positions.push({ index, timeMs: entry.timeMs, distanceM: moment / weight });
-    }
-  });
-  return positions;
-}
 
 /** Describes the path whose `positions` run from the takeaway to the impact. */
 function describePath(positions, topDistanceM, lengthM) {

@@ -5,8 +5,8 @@ import { findBackstrokeStartMs, findForwardStartMs } from './strokeTiming';
 
 const MIN_PHASE_MS = 200;
 const MAX_PHASE_MS = 1500;
-// A head that turns in view seems motionless for less than this, unless the golfer pauses.
-const MAX_TURN_PAUSE_MS = 170;
+// A head that turns without a pause seems motionless for less than this much of the forward time.
+const MAX_TURN_PAUSE_FRACTION = 0.8;
 const BORDER_MARGIN_M = 0.1;
 const HALF_HEAD_DEPTH_M = 0.012;
 
@@ -21,12 +21,12 @@ function getPhaseMs(startMs, endMs) {
   return durationMs >= MIN_PHASE_MS && durationMs <= MAX_PHASE_MS ? durationMs : null;
 }
 
-function isTopInView(strip, path) {
+function isTopInView(strip, path, forwardMs) {
   'worklet';
 
   const endDistanceM = strip.distancesM[strip.sampleCount - 1];
   const isNearBorder = path.topDistanceM > strip.unclippedDistanceM - BORDER_MARGIN_M;
-  const hasDisappeared = isNearBorder && path.pauseMs > MAX_TURN_PAUSE_MS;
+  const hasDisappeared = isNearBorder && path.pauseMs > MAX_TURN_PAUSE_FRACTION * forwardMs;
   return !hasDisappeared && path.topDistanceM < endDistanceM - HALF_HEAD_DEPTH_M;
 }
 
@@ -36,10 +36,10 @@ export function computeTempo(traceEntries, strip, impactMs) {
 
   const entries = traceEntries.filter(entry => entry.endMs <= impactMs);
   const path = findStrokePath(entries, impactMs);
-  if (path === null || !isTopInView(strip, path)) {
+  const topMs = path === null ? null : findForwardStartMs(entries, path);
+  if (topMs === null || !isTopInView(strip, path, impactMs - topMs)) {
     return { backstrokeMs: null, forwardMs: null };
   }
-  const topMs = findForwardStartMs(entries, path);
   return {
     backstrokeMs: getPhaseMs(findBackstrokeStartMs(entries, path), topMs),
     forwardMs: getPhaseMs(topMs, impactMs),
