@@ -1,5 +1,7 @@
 /** Timing for code that runs on the Hermes VM, whose only clock counts whole milliseconds. */
 
+import { evaluateSource } from './rebuildWorklets';
+
 export const REPEAT_COUNT = 15;
 
 const MIN_BATCH_MS = 4;
@@ -51,8 +53,7 @@ export function estimateStepDurationsMs(runs) {
 
 /** Sums one 720p frame, as an evaluated string like a worklet. Returns each band's duration. */
 export function timeScanBandsMs() {
-  // eslint-disable-next-line no-eval -- worklets are evaluated strings, which Hermes does not optimise
-  const sumPixels = globalThis.eval(SCAN_SOURCE);
+  const sumPixels = evaluateSource(SCAN_SOURCE);
   const pixels = new Uint8Array(SCAN_PIXEL_COUNT).fill(1);
   const bandSize = SCAN_PIXEL_COUNT / SCAN_BAND_COUNT;
   return Array.from({ length: SCAN_BAND_COUNT }, (_, band) =>
