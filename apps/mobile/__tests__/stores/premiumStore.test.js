@@ -1,0 +1,27 @@
+import createFakeBilling from '../../dev/fakes/createFakeBilling';
+import createPremiumStore, { selectIsPremium } from '../../src/stores/premiumStore';
+
+jest.useFakeTimers();
+
+describe('premiumStore', () => {
+  it('ends premium at expiresAt without a notification from the store', async () => {
+    const billing = createFakeBilling();
+    billing.controls.grantEntitlement(new Date(Date.now() + 90_000));
+    const store = createPremiumStore({ billing });
+    store.getState().watchEntitlement();
+
+    await jest.advanceTimersByTimeAsync(89_999);
+    expect(selectIsPremium(store.getState())).toBe(true);
+
+    await jest.advanceTimersByTimeAsync(1);
+    expect(selectIsPremium(store.getState())).toBe(false);
+  });
+
+  it('is premium without an entitlement when the server grants it', () => {
+    const store = createPremiumStore({ billing: createFakeBilling() });
+
+    store.getState().setGrantedByServer(true);
+
+    expect(selectIsPremium(store.getState())).toBe(true);
+  });
+});
