@@ -11,6 +11,7 @@ import {
   read,
   readDir,
   stat,
+  TemporaryDirectoryPath,
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import { toByteArray } from 'base64-js';
@@ -48,7 +49,18 @@ async function downloadClip({ url, headers, clipName }) {
   }
 }
 
+/** Deletes the recordings, downloads and sounds that a killed app left. Call it at start-up. */
+async function deleteTemporaryFiles() {
+  // On Android the two directories are the same.
+  const directories = [...new Set([TemporaryDirectoryPath, CachesDirectoryPath])];
+  const entries = (await Promise.all(directories.map(readDir))).flat();
+  await Promise.all(
+    entries.filter(entry => /\.(mp4|part|wav)$/.test(entry.name)).map(entry => unlink(entry.path)),
+  );
+}
+
 export default {
+  deleteTemporaryFiles,
   importClip,
   downloadClip,
   discardRecording: deleteFile,
