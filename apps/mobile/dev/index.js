@@ -15,6 +15,7 @@ import ControlPanel from './controls/ControlPanel';
 import createFakeAudio from './fakes/createFakeAudio';
 import createFakeServices from './fakes/createFakeServices';
 import { createFakeSharing, createFakeSpeech } from './fakes/outputFakes';
+import * as storedRecords from './storedRecords';
 
 const HAS_NOTCH = window.innerHeight > 700;
 const INSETS = { top: HAS_NOTCH ? 47 : 24, right: 0, bottom: HAS_NOTCH ? 34 : 0, left: 0 };
@@ -35,8 +36,9 @@ const services = {
   }),
 };
 
-// Browser tests reach the fakes' controls here.
+// Browser tests reach the fakes' controls and the stored records here.
 window.fakes = services;
+window.storedRecords = storedRecords;
 
 function Preview() {
   return (

@@ -2,9 +2,22 @@
 
 import PropTypes from 'prop-types';
 import { useStore } from 'zustand';
+import { createSampleHistory } from '../sampleHistory';
+import { seedRecords } from '../storedRecords';
 import ActionButtons from './ActionButtons';
 import ChoiceControl from './ChoiceControl';
 import GolferControls from './GolferControls';
+
+async function addSampleHistory(services) {
+  // A new seed gives new ids, which the server requires of each account's records.
+  await seedRecords(services, createSampleHistory({ seed: Date.now() }));
+  window.location.reload();
+}
+
+function reinstallApp() {
+  localStorage.clear();
+  window.location.reload();
+}
 
 function ControlPanel({ services, outputStore }) {
   const { billing, camera, files, keyValueStorage, locale, network } = services;
@@ -63,6 +76,15 @@ function ControlPanel({ services, outputStore }) {
           label="Region"
           options={{ Korea: 'KR', 'United States': 'US' }}
           onChange={region => locale.controls.updateLocale({ region })}
+        />
+      </fieldset>
+      <fieldset>
+        <legend>Data</legend>
+        <ActionButtons
+          actions={{
+            'Add sample history': () => addSampleHistory(services),
+            'Reinstall app': reinstallApp,
+          }}
         />
       </fieldset>
       <fieldset>

@@ -21,6 +21,7 @@ export default function createFakeFiles(clips = new Map()) {
     // The fake camera's recordings are data URIs, so there is no temporary file to discard.
     importClip: (sourcePath, clipName) => downloadClip({ url: sourcePath, clipName }),
     discardRecording: async () => {},
+    deleteTemporaryFiles: async () => {},
     getFreeBytes: async () => freeBytes,
     getClipUri: clipName => `data:video/mp4;base64,${clips.get(clipName) ?? ''}`,
     getClipSize: async clipName => (clips.has(clipName) ? readClip(clipName).length : null),
