@@ -23,7 +23,8 @@
  * - `lockBall`: finds the ball at `point`; answered by `ballLocked` or `ballNotFound`.
  * - `setTarget`: `point` is on the ground, on the first ball's line. Later balls aim at the point
  *   `targetDistanceM` along that line (`target`) or parallel to it (`parallel`).
- * - `arm`: measures putts until `disarm`. The first stroke with no ball after it is a failed putt.
+ * - `arm`: measures putts until `disarm`. The first stroke with no ball after it is a failed putt,
+ *   unless `isAutomatic`.
  * - `disarm`: pauses and keeps the line. `reset`: forgets the ball and the line.
  *
  * @typedef {{type: 'setCamera', fieldOfViewDeg: number, gravity: number[], isMirrored: boolean}
@@ -31,7 +32,8 @@
  *   | {type: 'lockBall', point: Point}
  *   | {type: 'setTarget', point: Point, targetDistanceM: number, aimMode: 'target' | 'parallel'}
  *   | {type: 'setTargetDistance', targetDistanceM: number}
- *   | {type: 'arm' | 'disarm' | 'reset'}} TrackerCommand
+ *   | {type: 'arm', isAutomatic?: boolean}
+ *   | {type: 'disarm' | 'reset'}} TrackerCommand
  */
 
 /**
@@ -50,6 +52,7 @@
 
 /**
  * - `status`: about four times a second. `assessFraming` interprets `framing`.
+ * - `ballLocked`: also when a ball comes to rest in the guide box while the tracker is disarmed.
  * - `ballLost`: the ball was lifted or raked away, and the tracker searches again.
  * - `armed`: a ball rests, and its putt will be measured.
  * - `impact`: the ball left. `trackEnded`: the last frame needed was seen. They are followed by

@@ -68,3 +68,12 @@ export function projectBall(camera, center) {
     rangeM: Math.hypot(center[0], center[1], center[2]),
   };
 }
+
+/** Adds the range to a ball's image `{x, y, radiusPx}`; the inverse of `projectBall`. */
+export function createBall(camera, circle) {
+  'worklet';
+
+  const { x, y, radiusPx } = circle;
+  const depthM = BALL_RADIUS_M * Math.hypot(1, camera.focalLengthPx / radiusPx);
+  return { x, y, radiusPx, rangeM: depthM / getPixelRay(camera, x, y)[2] };
+}

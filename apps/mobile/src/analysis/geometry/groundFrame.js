@@ -87,3 +87,16 @@ export function mapPixelToGround(groundFrame, x, y, heightM) {
   const offset = addScaled(point, origin, -1);
   return [computeDot(offset, forward), computeDot(offset, right)];
 }
+
+/**
+ * Returns the image radius of a ball at (`x`, `y`) on the same ground as `ball`. It falls linearly
+ * to zero at the horizon.
+ */
+export function predictRadiusPx(camera, ball, x, y) {
+  'worklet';
+
+  const { gravity, width, height, focalLengthPx } = camera;
+  const base = gravity[2] * focalLengthPx - (gravity[0] * width + gravity[1] * height) / 2;
+  const ballDescent = base + gravity[0] * ball.x + gravity[1] * ball.y;
+  return (ball.radiusPx * (base + gravity[0] * x + gravity[1] * y)) / ballDescent;
+}

@@ -1,0 +1,97 @@
+/**
+ * Marks the corridor's cells that differ from the background in a way that a ball can.
+ *
+ * @typedef {object} PuttScene What is known when the ball leaves.
+ * @property {import('../geometry/groundFrame').GroundFrame} groundFrame
+ * @property {import('../trackerProtocol').Ball} ball At rest.
+ * @property {import('../image/lumaImage').LumaImage} background
+ * @property {import('./corridor').Corridor} corridor
+ * @property {number[][]} probeLumas The background at the corridor's probes.
+ * @property {number} groundLuma Stands in for the ground that the resting ball hides.
+ * @property {number} shadowLuma A pixel that darkens to less than this is shadow, not ball.
+ */
+
+import { listDiscPoints, readLumas } from '../image/lumaImage';
+import { compareProbes } from '../image/probeChange';
+import { computeQuantile } from '../math/statistics';
+import { createCorridor, MAX_ROW, SECTION_COLUMN_COUNT } from './corridor';
+
+// Empty cells around the corridor, so that a neighbourhood needs no bounds check.
+export const PADDING_CELLS = 3;
+export const CENTER_ROW = MAX_ROW + PADDING_CELLS;
+export const COLUMN_STRIDE = 2 * CENTER_ROW + 1;
+
+const DISC_PROBE_COUNT = 40;
+const BALL_PROBE_RADII = 0.85;
+const GROUND_PROBE_RADII = 4;
+const HIDDEN_GROUND_RADII = 1.1;
+const SHADED_BALL_QUANTILE = 0.25;
+const SHADOW_RATIO = 0.9;
+const FULL_CHANGE_THRESHOLDS = 3;
+
+/** @returns {PuttScene} */
+export function createPuttScene(groundFrame, ball, background) {
+  'worklet';
+
+  const corridor = createCorridor(groundFrame, ball);
+  const readDisc = radii =>
+    readLumas(background, listDiscPoints(ball.x, ball.y, radii * ball.radiusPx, DISC_PROBE_COUNT));
+  return {
+    groundFrame,
+    ball,
+    background,
+    corridor,
+    probeLumas: corridor.probeSections.map(points => readLumas(background, points)),
+    groundLuma: computeQuantile(readDisc(GROUND_PROBE_RADII), 0.5),
+    shadowLuma: SHADOW_RATIO * computeQuantile(readDisc(BALL_PROBE_RADII), SHADED_BALL_QUANTILE),
+  };
+}
+
+/**
+ * @returns {{changes: Float32Array, changedIndexes: number[], exposures: object[]}} The change of
+ *   each cell from 0 to 1, the indexes of the changed cells from near to far, and the result of
+ *   `compareProbes` for each section.
+ */
+export function createChangeMap(scene, image) {
+  'worklet';
+
+  const { pixels, offset, rowStride } = image;
+  const { groundLuma, corridor } = scene;
+  const { x: ballX, y: ballY } = scene.ball;
+  const backgroundPixels = scene.background.pixels;
+  const hiddenRadiusPx = HIDDEN_GROUND_RADII * scene.ball.radiusPx;
+  const exposures = corridor.probeSections.map((points, section) =>
+    compareProbes(scene.probeLumas[section], readLumas(image, points)),
+  );
+  const changes = new Float32Array((corridor.columns.length + 2 * PADDING_CELLS) * COLUMN_STRIDE);
+  const changedIndexes = [];
+
+  for (let columnIndex = 0; columnIndex < corridor.columns.length; columnIndex += 1) {
+    const column = corridor.columns[columnIndex];
+    const { stepX, stepY, lastRow } = column;
+    const { gain, thresholdLuma } = exposures[Math.floor(columnIndex / SECTION_COLUMN_COUNT)];
+    const crossesBall = Math.hypot(column.x - ballX, column.y - ballY) < hiddenRadiusPx;
+    let x = column.x + column.firstRow * stepX;
+    let y = column.y + column.firstRow * stepY;
+    for (let row = column.firstRow; row <= lastRow; row += 1) {
+      const pixelIndex = offset + (y | 0) * rowStride + (x | 0);
+      const isHidden = crossesBall && Math.hypot(x - ballX, y - ballY) < hiddenRadiusPx;
+      const difference =
+        pixels[pixelIndex] - gain * (isHidden ? groundLuma : backgroundPixels[pixelIndex]);
+      if (
+        difference > thresholdLuma ||
+        (difference < -thresholdLuma && pixels[pixelIndex] > gain * scene.shadowLuma)
+      ) {
+        const cellIndex = (columnIndex + PADDING_CELLS) * COLUMN_STRIDE + CENTER_ROW + row;
+        changes[cellIndex] = Math.min(
+          1,
+          Math.abs(difference) / (FULL_CHANGE_THRESHOLDS * thresholdLuma),
+        );
+        changedIndexes.push(cellIndex);
+      }
+      x += stepX;
+      y += stepY;
+    }
+  }
+  return { changes, changedIndexes, exposures };
+}

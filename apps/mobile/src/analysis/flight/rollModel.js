@@ -1,0 +1,99 @@
+/**
+ * Distance against time. A struck ball skids, slowing quickly, until it has 5/7 of its launch
+ * speed; then it rolls and slows gently.
+ *
+ * @typedef {{impactMs: number, launchSpeedMps: number, skidMps2: number}} Roll `skidMps2` is the
+ *   deceleration of the skid; it is negative for a ball that is being pushed.
+ * @typedef {{timestampMs: number, distanceM: number, weight: number}} RollSample `weight` is the
+ *   inverse variance of `distanceM`.
+ */
+
+import { solveSymmetricSystem } from '../math/linearSystem';
+
+const SKID_SPEED_LOSS = 2 / 7;
+const ROLL_TO_SKID_DECELERATION = 0.2;
+const TYPICAL_SKID_MPS2 = 3;
+const SKID_SPREAD_MPS2 = 2;
+const ITERATION_COUNT = 3;
+
+/** Returns the distance lost after `elapsedS` per unit of skid deceleration. */
+function getLossFactor(roll, elapsedS) {
+  'worklet';
+
+  const { launchSpeedMps, skidMps2 } = roll;
+  const skidS = skidMps2 > 0 ? (SKID_SPEED_LOSS * launchSpeedMps) / skidMps2 : Infinity;
+  const rollingS = Math.max(0, elapsedS - skidS);
+  return (elapsedS * elapsedS - (1 - ROLL_TO_SKID_DECELERATION) * rollingS * rollingS) / 2;
+}
+
+export function getRollDistanceM(roll, timestampMs) {
+  'worklet';
+
+  const elapsedS = (timestampMs - roll.impactMs) / 1000;
+  return roll.launchSpeedMps * elapsedS - roll.skidMps2 * getLossFactor(roll, elapsedS);
+}
+
+/** Returns how far a ball launched at `launchSpeedMps` travels on a typical green. */
+export function estimateTravelM(launchSpeedMps) {
+  'worklet';
+
+  const rollSpeedMps = (1 - SKID_SPEED_LOSS) * launchSpeedMps;
+  const skidM = (launchSpeedMps ** 2 - rollSpeedMps ** 2) / (2 * TYPICAL_SKID_MPS2);
+  return skidM + rollSpeedMps ** 2 / (2 * ROLL_TO_SKID_DECELERATION * TYPICAL_SKID_MPS2);
+}
+
+/** @returns {Roll} A roll on a typical green that reaches `distanceM` at `timestampMs`. */
+export function createTypicalRoll(impactMs, timestampMs, distanceM) {
+  'worklet';
+
+  const elapsedS = (timestampMs - impactMs) / 1000;
+  const roll = { impactMs, launchSpeedMps: distanceM / elapsedS, skidMps2: TYPICAL_SKID_MPS2 };
+  for (let iteration = 0; iteration < ITERATION_COUNT; iteration += 1) {
+    roll.launchSpeedMps += (distanceM - getRollDistanceM(roll, timestampMs)) / elapsedS;
+  }
+  return roll;
+}
+
+/** One least-squares step for the offset, speed and deceleration, with the skid's duration fixed. */
+function refineRoll(roll, samples) {
+  'worklet';
+
+  const priorWeight = 1 / (SKID_SPREAD_MPS2 * SKID_SPREAD_MPS2);
+  const matrix = [0, 0, 0, 0, 0, priorWeight];
+  const vector = [0, 0, priorWeight * TYPICAL_SKID_MPS2];
+  for (let index = 0; index < samples.length; index += 1) {
+    const { timestampMs, distanceM, weight } = samples[index];
+    const elapsedS = (timestampMs - roll.impactMs) / 1000;
+    const loss = -getLossFactor(roll, elapsedS);
+    matrix[0] += weight;
+    matrix[1] += weight * elapsedS;
+    matrix[2] += weight * loss;
+    matrix[3] += weight * elapsedS * elapsedS;
+    matrix[4] += weight * elapsedS * loss;
+    matrix[5] += weight * loss * loss;
+    vector[0] += weight * distanceM;
+    vector[1] += weight * distanceM * elapsedS;
+    vector[2] += weight * distanceM * loss;
+  }
+  const solution = solveSymmetricSystem(matrix, vector);
+  if (solution === null || !(solution[1] > 0)) {
+    return null;
+  }
+  const leadS = solution[0] / solution[1];
+  return {
+    impactMs: roll.impactMs - 1000 * leadS,
+    launchSpeedMps: solution[1] + leadS * solution[2],
+    skidMps2: solution[2],
+  };
+}
+
+/** @returns {Roll | null} The fit to `samples`, refined from `start`; null without forward motion. */
+export function fitRoll(samples, start) {
+  'worklet';
+
+  let roll = start;
+  for (let iteration = 0; iteration < ITERATION_COUNT && roll !== null; iteration += 1) {
+    roll = refineRoll(roll, samples);
+  }
+  return roll;
+}

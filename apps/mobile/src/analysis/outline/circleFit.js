@@ -1,0 +1,101 @@
+/**
+ * Robust circle fit: Gauss-Newton with Tukey's biweight, so that edges of the putter, of shadows
+ * and of the ball's markings get no weight.
+ *
+ * @typedef {object} Edge
+ * @property {number} x
+ * @property {number} y
+ * @property {number} weight
+ * @property {number} tolerancePx The residual at which the edge loses all weight.
+ * @property {number} contrastLuma
+ *
+ * @typedef {import('./outlineShape').Circle & {support: number, contrastLuma: number}} CircleFit
+ *   `support` is the fraction of rays with an edge on the circle; `contrastLuma` is their mean.
+ */
+
+import { solveSymmetricSystem } from '../math/linearSystem';
+
+const ITERATION_COUNT = 5;
+const START_TOLERANCE_FACTOR = 3.5;
+const TOLERANCE_DECAY = 0.62;
+const INLIER_TOLERANCE_FRACTION = 0.6;
+// Keeps the step finite when the edges cover only a short arc.
+const DAMPING = 0.002;
+
+function summarizeFit(edgeSet, x, y, radiusPx) {
+  'worklet';
+
+  const { edges, rayCount } = edgeSet;
+  const { abs, hypot } = Math;
+  let inlierCount = 0;
+  let contrastSum = 0;
+  for (let index = 0; index < edges.length; index += 1) {
+    const edge = edges[index];
+    const residualPx = hypot(edge.x - x, edge.y - y) - radiusPx;
+    if (abs(residualPx) < INLIER_TOLERANCE_FRACTION * edge.tolerancePx) {
+      inlierCount += 1;
+      contrastSum += edge.contrastLuma;
+    }
+  }
+  const contrastLuma = contrastSum / Math.max(1, inlierCount);
+  return { x, y, radiusPx, support: inlierCount / rayCount, contrastLuma };
+}
+
+/**
+ * @param {{edges: Edge[], rayCount: number}} edgeSet
+ * @param {import('./outlineShape').Circle} start
+ * @returns {CircleFit}
+ */
+export function fitCircle(edgeSet, start, isRadiusFree) {
+  'worklet';
+
+  const { edges } = edgeSet;
+  const { sqrt } = Math;
+  let { x, y, radiusPx } = start;
+  for (let iteration = 0; iteration < ITERATION_COUNT; iteration += 1) {
+    const toleranceFactor = Math.max(1, START_TOLERANCE_FACTOR * TOLERANCE_DECAY ** iteration);
+    let sum = 0;
+    let sumX = 0;
+    let sumY = 0;
+    let sumXX = 0;
+    let sumXY = 0;
+    let error = 0;
+    let errorX = 0;
+    let errorY = 0;
+    for (let index = 0; index < edges.length; index += 1) {
+      const edge = edges[index];
+      const dx = edge.x - x;
+      const dy = edge.y - y;
+      const distancePx = sqrt(dx * dx + dy * dy);
+      const residualPx = distancePx - radiusPx;
+      const ratio = residualPx / (toleranceFactor * edge.tolerancePx);
+      const closeness = 1 - ratio * ratio;
+      if (closeness > 0) {
+        const weight = edge.weight * closeness * closeness;
+        const weightX = (weight * dx) / distancePx;
+        const weightY = (weight * dy) / distancePx;
+        sum += weight;
+        sumX += weightX;
+        sumY += weightY;
+        sumXX += (weightX * dx) / distancePx;
+        sumXY += (weightX * dy) / distancePx;
+        error += weight * residualPx;
+        errorX += weightX * residualPx;
+        errorY += weightY * residualPx;
+      }
+    }
+    const damping = DAMPING * sum;
+    const sumYY = sum - sumXX;
+    const matrix = isRadiusFree
+      ? [sumXX + damping, sumXY, sumX, sumYY + damping, sumY, sum + damping]
+      : [sumXX + damping, sumXY, 0, sumYY + damping, 0, 1];
+    const step = solveSymmetricSystem(matrix, [errorX, errorY, isRadiusFree ? error : 0]);
+    if (step === null) {
+      break;
+    }
+    x += step[0];
+    y += step[1];
+    radiusPx += step[2];
+  }
+  return summarizeFit(edgeSet, x, y, radiusPx);
+}

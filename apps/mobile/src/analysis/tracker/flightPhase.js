@@ -1,0 +1,132 @@
+/** The phase after an armed ball disappears: it was struck, moved by other means, or only hidden. */
+
+import {
+  addFlightImage,
+  createFlightAnalysis,
+  endFlightImages,
+  stepFlightAnalysis,
+} from '../flight/flightAnalysis';
+import { clearFlightFrames, storeFlightFrame, storeRestFrame } from '../flight/frameStore';
+import { getVisibleSegment } from '../geometry/targetLine';
+import { watchRestingBall } from '../rest/restingBall';
+import { hasForwardStroke, measureTempo } from '../stroke/strokeMonitor';
+import { failPutt, finishPutt, getReferenceBall, loseBall } from './trackerState';
+
+const RETURN_CHECK_INTERVAL_MS = 25;
+// Higher than for a resting ball, because the putter passes through the same position.
+const MIN_RETURN_VISIBLE_FRACTION = 0.5;
+// Longer than a practice stroke hides the ball.
+const OCCLUSION_TIMEOUT_MS = 600;
+// A slower ball counts only after a stroke, because a raked ball can roll like this too.
+const MIN_UNAMBIGUOUS_SPEED_MPS = 0.6;
+
+function captureFrame(tracker, image) {
+  'worklet';
+
+  const { flight, frameStore } = tracker;
+  const storedCount = frameStore.flightImages.length;
+  flight.isCaptured = storeFlightFrame(frameStore, image);
+  if (frameStore.flightImages.length > storedCount) {
+    addFlightImage(flight.analysis, frameStore.flightImages[storedCount]);
+  }
+  if (flight.isCaptured) {
+    endFlightImages(flight.analysis, frameStore.flightTimesMs);
+    tracker.events.push({ type: 'trackEnded' });
+  }
+}
+
+export function startFlight(tracker, groundFrame, image) {
+  'worklet';
+
+  const { backgrounds, history } = tracker.frameStore;
+  tracker.flight = {
+    analysis: createFlightAnalysis(groundFrame, getReferenceBall(tracker), backgrounds[0], history),
+    groundFrame,
+    impactMs: (history[history.length - 1].timestampMs + image.timestampMs) / 2,
+    returnCheckMs: image.timestampMs,
+    isAnnounced: false,
+    isCaptured: false,
+  };
+  tracker.search = null;
+  clearFlightFrames(tracker.frameStore);
+  captureFrame(tracker, image);
+}
+
+/** Ends the flight, and returns true, when the ball is still in its position. */
+function checkReturn(tracker, image) {
+  'worklet';
+
+  const { flight, rest } = tracker;
+  flight.returnCheckMs = image.timestampMs;
+  if (watchRestingBall(rest, tracker.camera, image, MIN_RETURN_VISIBLE_FRACTION)) {
+    storeRestFrame(tracker.frameStore, image, rest.circle);
+    tracker.flight = null;
+    if (flight.isAnnounced) {
+      tracker.restAnnouncement = 'ballLocked';
+    }
+    return true;
+  }
+  if (!flight.isAnnounced) {
+    flight.isAnnounced = true;
+    tracker.events.push({ type: 'impact', impactMs: flight.impactMs });
+  }
+  return false;
+}
+
+function reportMeasurement(tracker, outcome) {
+  'worklet';
+
+  const { impactMs, speedMps, startAngleDeg, ballPath } = outcome;
+  const { backstrokeMs, forwardMs } = measureTempo(tracker.strokeMonitor, impactMs);
+  const measurement = {
+    impactMs,
+    speedMps,
+    startAngleDeg,
+    backstrokeMs,
+    forwardMs,
+    captureFps: tracker.status.fps,
+    ballPath,
+    targetLine: getVisibleSegment(tracker.flight.groundFrame, tracker.target.targetDistanceM),
+  };
+  finishPutt(tracker, { type: 'puttMeasured', measurement });
+}
+
+function reportOutcome(tracker, outcome, timestampMs) {
+  'worklet';
+
+  const { impactMs } = tracker.flight;
+  const isMeasured = outcome.type === 'measured';
+  if (!isMeasured && timestampMs - impactMs < OCCLUSION_TIMEOUT_MS) {
+    return;
+  }
+  const isStruck =
+    outcome.type !== 'notStruck' && hasForwardStroke(tracker.strokeMonitor, impactMs);
+  if (isMeasured && (isStruck || outcome.speedMps >= MIN_UNAMBIGUOUS_SPEED_MPS)) {
+    reportMeasurement(tracker, outcome);
+  } else if (isStruck) {
+    failPutt(tracker, outcome.type, impactMs);
+  } else {
+    loseBall(tracker);
+  }
+}
+
+export function stepFlightPhase(tracker, image) {
+  'worklet';
+
+  const { flight } = tracker;
+  const { outcome } = flight.analysis;
+  const isComputing = flight.isCaptured && outcome === null;
+  const isCheckDue =
+    !isComputing && image.timestampMs - flight.returnCheckMs >= RETURN_CHECK_INTERVAL_MS;
+  if (isCheckDue && outcome?.type !== 'measured' && checkReturn(tracker, image)) {
+    return;
+  }
+  if (outcome !== null) {
+    reportOutcome(tracker, outcome, image.timestampMs);
+    return;
+  }
+  if (!flight.isCaptured) {
+    captureFrame(tracker, image);
+  }
+  stepFlightAnalysis(flight.analysis);
+}

@@ -1,0 +1,83 @@
+/** The phases without a ball: finding the tapped one, and waiting for the next. */
+
+import { createBallLock, stepBallLock } from '../detection/ballLock';
+import { createBallSearch, stepBallSearch } from '../detection/ballSearch';
+import { createBall } from '../geometry/cameraModel';
+import { predictRadiusPx } from '../geometry/groundFrame';
+import { startResting } from './trackerState';
+
+const DEFAULT_GUIDE_BOX_RADII = 14;
+const GUESSED_RADIUS_PX = 16;
+const FIRST_RETRY_DELAY_MS = 150;
+const RETRY_DELAY_MS = 1500;
+
+export function stepLockPhase(tracker, image) {
+  'worklet';
+
+  const { lock, camera } = tracker;
+  if (!stepBallLock(lock, camera, image)) {
+    return;
+  }
+  tracker.lock = null;
+  if (lock.ball === null) {
+    tracker.events.push({ type: 'ballNotFound' });
+    return;
+  }
+  startResting(tracker, lock.ball, image.timestampMs);
+  tracker.restAnnouncement = 'ballLocked';
+  tracker.events.push({ type: 'ballLocked', ball: createBall(camera, lock.ball) });
+}
+
+/** Runs one frame's share of the search of the guide box. Returns a ball's outline, or null. */
+export function searchGuideBox(tracker, image) {
+  'worklet';
+
+  const { camera, lastBall } = tracker;
+  if (tracker.search === null) {
+    const [x, y] = tracker.ballPoint;
+    const radiusPx =
+      lastBall === null ? GUESSED_RADIUS_PX : predictRadiusPx(camera, lastBall, x, y);
+    const sizePx = DEFAULT_GUIDE_BOX_RADII * radiusPx;
+    const defaultBox = { x: x - sizePx / 2, y: y - sizePx / 2, width: sizePx, height: sizePx };
+    tracker.search = createBallSearch(
+      camera,
+      tracker.guideBox ?? defaultBox,
+      { x, y, radiusPx },
+      lastBall !== null,
+    );
+  }
+  return stepBallSearch(tracker.search, camera, image);
+}
+
+/** Without an earlier ball the size is unknown, so the tapped point is also tried again. */
+function searchFirstBall(tracker, image) {
+  'worklet';
+
+  const scheduleRetry = delayMs => ({
+    lock: createBallLock(tracker.ballPoint, null),
+    startMs: image.timestampMs + delayMs,
+  });
+  tracker.retry = tracker.retry ?? scheduleRetry(FIRST_RETRY_DELAY_MS);
+  const { lock, startMs } = tracker.retry;
+  if (image.timestampMs < startMs) {
+    return searchGuideBox(tracker, image);
+  }
+  if (!stepBallLock(lock, tracker.camera, image)) {
+    return null;
+  }
+  tracker.retry = scheduleRetry(RETRY_DELAY_MS);
+  return lock.ball;
+}
+
+export function stepSearchPhase(tracker, image) {
+  'worklet';
+
+  if (tracker.lastBall === null && !tracker.isArmed) {
+    return;
+  }
+  const circle =
+    tracker.lastBall === null ? searchFirstBall(tracker, image) : searchGuideBox(tracker, image);
+  if (circle !== null) {
+    startResting(tracker, circle, image.timestampMs);
+  }
+}
