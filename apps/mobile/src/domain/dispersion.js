@@ -3,6 +3,7 @@
  * different distances share one hole. The lateral axis is magnified.
  */
 
+import clamp from './clamp';
 import { getMissSide, HOLE_RADIUS_M, toDegrees } from './puttMetrics';
 import {
   computeCovariance,
@@ -115,8 +116,8 @@ export function computeDispersionLayout(putts, area, maxHoleRadius) {
 
   const dots = misses.map(miss => {
     const point = projectMiss(miss);
-    const x = Math.min(Math.max(point.x, area.left), area.right);
-    const y = Math.min(Math.max(point.y, area.top), area.bottom);
+    const x = clamp(point.x, area.left, area.right);
+    const y = clamp(point.y, area.top, area.bottom);
     return { x, y, side: miss.side, isClamped: Math.hypot(x - point.x, y - point.y) > 1 };
   });
   const ellipse = computeEllipse(inliers.map(projectMiss));
