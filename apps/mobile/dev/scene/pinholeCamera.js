@@ -13,7 +13,7 @@ const NEAR_PLANE_M = 0.05;
 
 /** Positive yaw turns right of the hole, pitch looks down, and roll turns the phone clockwise. */
 export const POSES = {
-  behind: { position: [0, -0.75, 0.42], yawDeg: 0, pitchDeg: 21.6, rollDeg: 0 },
+  behind: { position: [0, -0.75, 0.47], yawDeg: 0, pitchDeg: 23.6, rollDeg: 0 },
   side: { position: [0.75, 0.1, 0.6], yawDeg: -90, pitchDeg: 38, rollDeg: 0 },
   overhead: { position: [0.1, 0.2, 1.1], yawDeg: 0, pitchDeg: 88, rollDeg: 0 },
   ground: { position: [0.7, 0.08, 0.13], yawDeg: -90, pitchDeg: 6, rollDeg: 0 },

@@ -69,7 +69,7 @@ describe('createFakeCamera', () => {
     const { controls } = createFakeCamera();
     const bounds = { width: 390, height: 620 };
 
-    expect(controls.getBallViewPoint(bounds).map(Math.round)).toEqual([195, 363]);
-    expect(controls.getTargetViewPoint(bounds).map(Math.round)).toEqual([195, 180]);
+    expect(controls.getBallViewPoint(bounds).map(Math.round)).toEqual([195, 371]);
+    expect(controls.getTargetViewPoint(bounds).map(Math.round)).toEqual([195, 169]);
   });
 });
