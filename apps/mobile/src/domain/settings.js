@@ -51,6 +51,7 @@ function createSettingsSchema(phoneLocale) {
     greenFirmness: z.enum(GREEN_FIRMNESS_LEVELS).catch('medium'),
     greenMode: z.enum(GREEN_MODES).catch('practice'),
     greenPracticeDistanceM: createRangeSchema(TARGET_DISTANCE_RANGE_M).catch(3),
+    greenAim: z.object({ lieKey: z.string(), offsetDeg: z.number() }).nullable().catch(null),
     strokesGainedBaseline: z.enum(STROKES_GAINED_BASELINES).catch('scratch'),
   });
 }

@@ -5,6 +5,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import PremiumSheet from '../components/premium/PremiumSheet';
 import { useTheme } from '../context/ThemeContext';
+import useAccount from '../hooks/useAccount';
 import CodeEntryScreen from '../screens/account/CodeEntryScreen';
 import SignInScreen from '../screens/account/SignInScreen';
 import GreenPlayScreen from '../screens/green/GreenPlayScreen';
@@ -42,9 +43,11 @@ export default function RootNavigator() {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const initialRouteName = useInitialRouteName();
+  // A change of account discards every screen, so that none shows or writes another's records.
+  const userId = useAccount(account => account.user?.id);
 
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer key={userId} theme={navigationTheme}>
       <Stack.Navigator initialRouteName={initialRouteName} {...STACK_NAVIGATOR_PROPS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="SignIn" component={SignInScreen} />

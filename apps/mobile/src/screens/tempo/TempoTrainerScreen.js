@@ -3,6 +3,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import BpmCard from '../../components/tempo/BpmCard';
+import MeasuredTempoCard from '../../components/tempo/MeasuredTempoCard';
 import TempoPendulum from '../../components/tempo/TempoPendulum';
 import TickTimes from '../../components/tempo/TickTimes';
 import BottomActionBar from '../../design-system/components/BottomActionBar';
@@ -92,6 +93,7 @@ export default function TempoTrainerScreen() {
           }
         />
       </Card>
+      <MeasuredTempoCard />
     </Screen>
   );
 }
