@@ -9,11 +9,13 @@ import camera from './camera';
 import files from './files';
 import haptics from './haptics';
 import keepAwake from './keepAwake';
+import lifecycle from './lifecycle';
 import locale from './locale';
 import network from './network';
 import sharing from './sharing';
 import speech from './speech';
 import tokenStorage from './tokenStorage';
+import transport from './transport';
 import video from './video';
 
 export default {
@@ -29,10 +31,12 @@ export default {
   haptics,
   keepAwake,
   keyValueStorage: AsyncStorage,
+  lifecycle,
   locale,
   network,
   sharing,
   speech,
   tokenStorage,
+  transport,
   video,
 };

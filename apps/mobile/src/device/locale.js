@@ -1,6 +1,6 @@
-import { AppState } from 'react-native';
 import { findBestLanguageTag, getCountry, usesMetricSystem } from 'react-native-localize';
 import { LANGUAGES } from '../domain/settings';
+import lifecycle from './lifecycle';
 
 export default {
   getLocale: () => ({
@@ -9,13 +9,6 @@ export default {
     units: usesMetricSystem() ? 'metric' : 'imperial',
   }),
 
-  /** Calls `listener` on each return to the foreground, when the locale may have changed. */
-  addLocaleListener(listener) {
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
-        listener();
-      }
-    });
-    return () => subscription.remove();
-  },
+  // The locale changes in the phone's settings, so while the app is in the background.
+  addLocaleListener: lifecycle.addForegroundListener,
 };
