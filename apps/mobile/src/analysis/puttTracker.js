@@ -53,8 +53,8 @@ function stepPhase(tracker, frame) {
   'worklet';
 
   const image = viewFrame(frame);
-  // A frame has time for a status report or for a step of a search, but not for both.
-  const canSearch = !updateStatus(tracker, image);
+  // A frame has time for a status report or for one heavy step, but not for both.
+  const hasSpareTime = !updateStatus(tracker, image);
   if (tracker.flight !== null) {
     stepFlightPhase(tracker, image);
     return;
@@ -65,10 +65,10 @@ function stepPhase(tracker, frame) {
   updateStrokeLine(tracker);
   recordStrokeFrame(tracker.strokeMonitor, frame);
   if (tracker.rest !== null) {
-    stepRestPhase(tracker, image);
-  } else if (canSearch && tracker.lock !== null) {
+    stepRestPhase(tracker, image, hasSpareTime);
+  } else if (hasSpareTime && tracker.lock !== null) {
     stepLockPhase(tracker, image);
-  } else if (canSearch) {
+  } else if (hasSpareTime) {
     stepSearchPhase(tracker, image);
   }
   if (tracker.isPuttExpected && tracker.restAnnouncement === null) {

@@ -59,7 +59,7 @@ export function stepBallLock(lock, camera, image) {
   }
   // A longer outline is less likely to be round by chance.
   const getScore = ball =>
-    ball.support * Math.sqrt(ball.radiusPx) * (containsPoint(ball, lock.point) ? 1 : 0.5);
+    ball.score * Math.sqrt(ball.radiusPx) * (containsPoint(ball, lock.point) ? 1 : 0.5);
   lock.ball = balls.reduce(
     (best, ball) => (best === null || getScore(ball) > getScore(best) ? ball : best),
     lock.ball,

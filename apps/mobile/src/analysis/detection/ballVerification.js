@@ -2,7 +2,7 @@
 
 import { listDiscPoints, readLumas } from '../image/lumaImage';
 import { computeQuantile } from '../math/statistics';
-import { fitOutline, searchOutline } from '../outline/outlineFit';
+import { measureOutline, searchOutline } from '../outline/outlineFit';
 
 // From behind a low phone the putter hides the lower half of the ball.
 const MIN_SUPPORT = 0.33;
@@ -43,7 +43,7 @@ export function verifyBall(camera, image, candidate) {
   if (coarse.support < MIN_COARSE_SUPPORT || !(radiusChange < Math.log(MAX_RADIUS_CHANGE_FACTOR))) {
     return null;
   }
-  const fit = fitOutline(view, coarse, true);
+  const fit = measureOutline(view, coarse);
   const isBall =
     fit.support >= MIN_SUPPORT &&
     2 * Math.PI * fit.radiusPx * fit.support >= MIN_SUPPORTED_ARC_PX &&

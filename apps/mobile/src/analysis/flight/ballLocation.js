@@ -40,9 +40,9 @@ function createView(scene, path, match, blurPx) {
 function observeOutline(view, start) {
   'worklet';
 
-  const first = fitOutline(view, start, false);
+  const first = fitOutline(view, start);
   const hasConverged = Math.hypot(first.x - start.x, first.y - start.y) < REFIT_SHIFT_PX;
-  const { x, y, support } = hasConverged ? first : fitOutline(view, first, false);
+  const { x, y, support } = hasConverged ? first : fitOutline(view, first);
   const { timestampMs } = view.image;
   return support < MIN_SUPPORT ? null : { x, y, timestampMs, weight: support * support };
 }

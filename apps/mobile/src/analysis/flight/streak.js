@@ -1,13 +1,17 @@
 /** Measures motion blur, and locates a ball that is blurred into a streak with no round outline. */
 
+import { getOutlineShape } from '../outline/outlineShape';
+
 const SAMPLES_PER_RADIUS = 6;
 const ALONG_BAND_RADII = 0.5;
+// The mean length of a sharp ball within that band.
+const BAND_CHORD_RADII = 1.9;
 const BAND_SAMPLE_COUNT = 5;
 const LEAD_RADII = 3.5;
 const SIDE_RADII = 2.2;
 const MAX_BLUR_RADII = 12;
 // A streak ends where its contrast falls to this fraction of the peak.
-const END_LEVEL = 0.3;
+const END_LEVEL = 0.2;
 // Bounds on the width of a ball's streak; a putter's is wider.
 const MIN_WIDTH_RADII = 1.1;
 const MAX_WIDTH_RADII = 2.7;
@@ -88,7 +92,15 @@ function measureLength(scene, path, match, maxBlurPx) {
 export function measureExposureMs(scene, path, match, intervalMs) {
   'worklet';
 
-  const diameterPx = 2 * match.radiusPx;
+  const { unitX, unitY } = path;
+  const { blob, radiusPx } = match;
+  const { xx, xy, yy } = getOutlineShape(scene.groundFrame.camera, {
+    x: blob.x,
+    y: blob.y,
+    radiusPx,
+  });
+  const diameterPx =
+    BAND_CHORD_RADII * radiusPx * Math.hypot(xx * unitX + xy * unitY, xy * unitX + yy * unitY);
   const { startPx, endPx } = measureLength(scene, path, match, intervalMs * match.pxPerMs);
   // The profile is a trapezoid. Its half-height width is the larger of blur and diameter, and each
   // flank is as long as the smaller.

@@ -17,8 +17,10 @@ import { MIN_TRACK_FRAME_COUNT } from './trackHypotheses';
 const ITERATION_COUNT = 4;
 const SIGMA_PER_MEDIAN = 1.48;
 const OUTLIER_SIGMAS = 4;
-const MIN_LATERAL_NOISE_PX = 0.1;
-const MIN_ALONG_NOISE_PX = 0.2;
+const MIN_LATERAL_NOISE_PX = 0.12;
+const MIN_ALONG_NOISE_PX = 0.25;
+// What scatters the ball along its path, such as a bounce, also scatters it sideways.
+const MIN_LATERAL_TO_ALONG_NOISE = 0.12;
 const MIN_INLIER_CLOSENESS = 0.2;
 // With fewer observations an outlier cannot be told from the rest.
 const MIN_ROBUST_COUNT = 5;
@@ -89,7 +91,10 @@ function refineTrack(scene, observations, restWeight, previous) {
     point => (point.y - path.y) * path.unitX - (point.x - path.x) * path.unitY,
   );
   const alongNoisePx = estimateNoisePx(alongsPx, MIN_ALONG_NOISE_PX);
-  const lateralNoisePx = estimateNoisePx(lateralsPx, MIN_LATERAL_NOISE_PX);
+  const lateralNoisePx = estimateNoisePx(
+    lateralsPx,
+    Math.max(MIN_LATERAL_NOISE_PX, MIN_LATERAL_TO_ALONG_NOISE * alongNoisePx),
+  );
   const closenesses = observations.map((_, index) => {
     const sigmas = Math.hypot(alongsPx[index] / alongNoisePx, lateralsPx[index] / lateralNoisePx);
     return observations.length < MIN_ROBUST_COUNT

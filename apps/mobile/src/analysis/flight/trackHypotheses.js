@@ -20,6 +20,7 @@ const FIRST_IMPACT_LEAD_FRAMES = 0.25;
 const IMPACT_LEAD_STEP_FRAMES = 0.5;
 const IMPACT_LEAD_COUNT = 3;
 
+const MAX_ROUGH_ANGLE_DEG = 45;
 const TOLERANCE_RADII = 1;
 const ALONG_TOLERANCE_FRAMES = 0.45;
 // Favours long tracks without ruling out a ball that leaves the view early.
@@ -72,7 +73,7 @@ export function createHypothesis(scene, frames, blob, timestampMs, timing) {
   const directionRad = Math.atan2(blob.y - ball.y, blob.x - ball.x);
   const path = createBallPath(scene, ball, Math.cos(directionRad), Math.sin(directionRad));
   const distanceM = path === null ? 0 : getPathDistanceM(path, blob);
-  if (!(distanceM > 0)) {
+  if (!(distanceM > 0) || Math.abs(path.angleDeg) > MAX_ROUGH_ANGLE_DEG) {
     return null;
   }
   let best = null;

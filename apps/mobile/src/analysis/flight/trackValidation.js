@@ -15,7 +15,7 @@ const MAX_SPEED_MPS = 8;
 const MAX_SPEED_GAIN = 0.25;
 const MIN_SEEN_FRACTION = 0.5;
 const MAX_START_OFFSET_RADII = 0.6;
-const MAX_SPEED_ERROR = 0.04;
+const MAX_SPEED_ERROR = 0.05;
 const MAX_ANGLE_ERROR_DEG = 1;
 
 function fitSlope(xs, ys) {
@@ -63,7 +63,8 @@ function startsAtRest(scene, track, timing) {
   const lateMs = roll.impactMs - timing.departureMs - timing.intervalMs;
   const alongPx = (Math.max(0, earlyMs, lateMs) * roll.launchSpeedMps * path.pxPerM) / 1000;
   return (
-    Math.hypot(alongPx, path.x - ball.x, path.y - ball.y) <= MAX_START_OFFSET_RADII * ball.radiusPx
+    Math.hypot(alongPx, path.x - ball.x, path.y - ball.y) <=
+    MAX_START_OFFSET_RADII * ball.radiusPx + Math.hypot(track.alongNoisePx, track.lateralNoisePx)
   );
 }
 
@@ -99,7 +100,11 @@ export function evaluateTrack(scene, track, timing) {
     .filter(timestampMs => timestampMs > roll.impactMs)
     .slice(0, SPEED_FRAME_COUNT)
     .filter(isInView);
-  const distancesM = speedTimesMs.map(timestampMs => getRollDistanceM(roll, timestampMs));
+  // The roll stands in for a frame in which the putter hid the ball.
+  const distancesM = speedTimesMs.map(timestampMs => {
+    const observation = inliers.find(point => point.timestampMs === timestampMs);
+    return observation ? getPathDistanceM(path, observation) : getRollDistanceM(roll, timestampMs);
+  });
   const speedMps = 1000 * fitSlope(speedTimesMs, distancesM);
   const isPlausible =
     speedTimesMs.length >= MIN_TRACK_FRAME_COUNT &&

@@ -16,7 +16,6 @@
 import { solveSymmetricSystem } from '../math/linearSystem';
 
 const ITERATION_COUNT = 5;
-const START_TOLERANCE_FACTOR = 3.5;
 const TOLERANCE_DECAY = 0.62;
 const INLIER_TOLERANCE_FRACTION = 0.6;
 // Keeps the step finite when the edges cover only a short arc.
@@ -44,16 +43,17 @@ function summarizeFit(edgeSet, x, y, radiusPx) {
 /**
  * @param {{edges: Edge[], rayCount: number}} edgeSet
  * @param {import('./outlineShape').Circle} start
+ * @param {number} startToleranceFactor Widens the tolerance in the first iterations.
  * @returns {CircleFit}
  */
-export function fitCircle(edgeSet, start, isRadiusFree) {
+export function fitCircle(edgeSet, start, isRadiusFree, startToleranceFactor) {
   'worklet';
 
   const { edges } = edgeSet;
   const { sqrt } = Math;
   let { x, y, radiusPx } = start;
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration += 1) {
-    const toleranceFactor = Math.max(1, START_TOLERANCE_FACTOR * TOLERANCE_DECAY ** iteration);
+    const toleranceFactor = Math.max(1, startToleranceFactor * TOLERANCE_DECAY ** iteration);
     let sum = 0;
     let sumX = 0;
     let sumY = 0;

@@ -1,12 +1,17 @@
 /** Fits a ball's outline: coarsely from a rough position, and to a fraction of a pixel. */
 
+import { findConsensusCircle, scoreCircle } from './circleConsensus';
 import { fitCircle } from './circleFit';
 import { getOutlineShape, mapFitToImage } from './outlineShape';
 import { findRayEdges } from './rayEdges';
 
+const ROUGH_START_FACTOR = 3.5;
+const CLOSE_START_FACTOR = 1.2;
+
 const FINE_RAY_COUNT = 48;
 const FINE_HALF_LENGTH = 5;
 const FINE_STEPS_PER_RADIUS = 26;
+const MEASURE_EXTRA_REACH_RADII = 0.15;
 const MIN_FINE_ALIGNMENT = 0.88;
 
 const COARSE_RAY_COUNT = 24;
@@ -15,34 +20,52 @@ const COARSE_STEPS_PER_RADIUS = 9;
 const MIN_COARSE_ALIGNMENT = 0.6;
 const VOTE_TOLERANCE_RADII = 0.3;
 
-/** Returns the edges within two pixels of the outline of `circle`, for `fitOutlineEdges`. */
-export function findOutlineEdges(view, circle) {
+function findFineEdges(view, shape, halfLength, peakCount) {
+  'worklet';
+
+  const stepPx = Math.max(1, shape.radiusPx / FINE_STEPS_PER_RADIUS);
+  const edges = findRayEdges(view, shape, {
+    rayCount: FINE_RAY_COUNT,
+    halfLength,
+    stepPx,
+    peakCount,
+  });
+  return {
+    edges: edges.filter(edge => edge.alignment >= MIN_FINE_ALIGNMENT),
+    rayCount: FINE_RAY_COUNT,
+  };
+}
+
+/**
+ * Fits the position of the outline that lies within two pixels of `circle`, keeping its radius.
+ *
+ * @returns {import('./circleFit').CircleFit}
+ */
+export function fitOutline(view, circle) {
   'worklet';
 
   const shape = getOutlineShape(view.camera, circle);
-  const edges = findRayEdges(view, shape, {
-    rayCount: FINE_RAY_COUNT,
-    halfLength: FINE_HALF_LENGTH,
-    stepPx: Math.max(1, circle.radiusPx / FINE_STEPS_PER_RADIUS),
-    peakCount: 1,
-  }).filter(edge => edge.alignment >= MIN_FINE_ALIGNMENT);
-  return { circle, shape, edges, rayCount: FINE_RAY_COUNT };
-}
-
-/** @returns {import('./circleFit').CircleFit} */
-export function fitOutlineEdges(edgeSet, isRadiusFree) {
-  'worklet';
-
-  const { circle, shape } = edgeSet;
+  const edgeSet = findFineEdges(view, shape, FINE_HALF_LENGTH, 1);
   const start = { x: 0, y: 0, radiusPx: circle.radiusPx };
-  return mapFitToImage(circle, shape, fitCircle(edgeSet, start, isRadiusFree));
+  return mapFitToImage(circle, shape, fitCircle(edgeSet, start, false, ROUGH_START_FACTOR));
 }
 
-/** Fits the outline that lies within two pixels of `circle`. */
-export function fitOutline(view, circle, isRadiusFree) {
+/**
+ * Fits the position and radius of the sharp outline that lies within a quarter radius of `circle`.
+ *
+ * @returns {import('./circleFit').CircleFit & {score: number}} `score` ranks fits of one ball.
+ */
+export function measureOutline(view, circle) {
   'worklet';
 
-  return fitOutlineEdges(findOutlineEdges(view, circle), isRadiusFree);
+  const shape = getOutlineShape(view.camera, circle);
+  const extraSteps = Math.round(
+    MEASURE_EXTRA_REACH_RADII * Math.min(circle.radiusPx, FINE_STEPS_PER_RADIUS),
+  );
+  const edgeSet = findFineEdges(view, shape, FINE_HALF_LENGTH + extraSteps, 2);
+  const start = findConsensusCircle(edgeSet, { x: 0, y: 0, radiusPx: circle.radiusPx });
+  const fit = fitCircle(edgeSet, start, true, CLOSE_START_FACTOR);
+  return { ...mapFitToImage(circle, shape, fit), score: scoreCircle(edgeSet, fit) };
 }
 
 /** Each edge votes for the point one radius behind it. Returns the densest cluster's mean. */
@@ -89,6 +112,11 @@ export function searchOutline(view, circle, isRadiusFree) {
     peakCount: 2,
   }).filter(edge => edge.alignment >= MIN_COARSE_ALIGNMENT);
   const start = voteForCenter(edges, circle.radiusPx);
-  const fit = fitCircle({ edges, rayCount: COARSE_RAY_COUNT }, start, isRadiusFree);
+  const fit = fitCircle(
+    { edges, rayCount: COARSE_RAY_COUNT },
+    start,
+    isRadiusFree,
+    ROUGH_START_FACTOR,
+  );
   return mapFitToImage(circle, shape, fit);
 }

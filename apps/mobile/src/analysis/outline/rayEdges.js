@@ -18,15 +18,18 @@
  */
 
 const MIN_CONTRAST_LUMA = 3;
-const HALF_WEIGHT_CONTRAST_LUMA = 20;
+const HALF_WEIGHT_CONTRAST_LUMA = 15;
+// A ball is usually brighter than what surrounds it, and its shadow never is.
+const DARK_INSIDE_WEIGHT = 0.4;
 const STEPS_PER_BLUR = 3;
 
 /**
  * @param {View} view
  * @param {import('./outlineShape').OutlineShape} shape
  * @param {RayPattern} pattern
- * @returns {(import('./circleFit').Edge & {normalX: number, normalY: number, alignment: number})[]}
- *   In shape coordinates. The normal points outward; `alignment` is its cosine with the ray.
+ * @returns {object[]} Edges (see `circleFit.js`) in shape coordinates. Each also has its outward
+ *   normal (`normalX`, `normalY`), the normal's cosine with the ray (`alignment`), and its `rank`
+ *   on the ray, where 0 is the strongest.
  */
 export function findRayEdges(view, shape, pattern) {
   'worklet';
@@ -126,7 +129,7 @@ export function findRayEdges(view, shape, pattern) {
     return bestIndex;
   }
 
-  function addEdge(ray, peakIndex) {
+  function addEdge(ray, peakIndex, rank) {
     const contrastLuma = scores[peakIndex];
     scores[peakIndex] = 0;
     if (contrastLuma < MIN_CONTRAST_LUMA) {
@@ -155,9 +158,12 @@ export function findRayEdges(view, shape, pattern) {
       normalX: gradientX / magnitude,
       normalY: gradientY / magnitude,
       alignment: radial / magnitude,
-      weight: 1 / ((1 + contrastRatio * contrastRatio) * ray.stepPx * ray.stepPx),
+      weight:
+        (slopes[peakIndex] > 0 ? 1 : DARK_INSIDE_WEIGHT) /
+        ((1 + contrastRatio * contrastRatio) * ray.stepPx * ray.stepPx),
       tolerancePx: ray.stepPx,
       contrastLuma,
+      rank,
     });
   }
 
@@ -173,7 +179,7 @@ export function findRayEdges(view, shape, pattern) {
     measureSlopes(ray);
     scorePeaks();
     for (let count = 0; count < peakCount; count += 1) {
-      addEdge(ray, findBestPeak());
+      addEdge(ray, findBestPeak(), count);
     }
   }
 

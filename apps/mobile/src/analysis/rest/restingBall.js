@@ -1,8 +1,8 @@
 /** Watches a resting ball: tells in each frame whether it is still there, and refines its outline. */
 
 import { readLumas } from '../image/lumaImage';
-import { computeMean, computeQuantile } from '../math/statistics';
-import { findOutlineEdges, fitOutlineEdges } from '../outline/outlineFit';
+import { computeQuantile } from '../math/statistics';
+import { fitOutline, measureOutline } from '../outline/outlineFit';
 import { getOutlineShape } from '../outline/outlineShape';
 
 const RIM_PAIR_COUNT = 32;
@@ -13,8 +13,7 @@ const FIT_INTERVAL_MS = 50;
 // Keeps the fit out of most frames at any frame rate.
 const MIN_FRAMES_PER_FIT = 3;
 const MAX_FIT_COUNT = 40;
-const BEST_FIT_QUANTILE = 0.8;
-const SUPPORT_TOLERANCE = 0.05;
+const BEST_FIT_FRACTION = 0.3;
 
 const MIN_SUPPORT = 0.22;
 const MAX_SHIFT_PX = 1;
@@ -52,20 +51,27 @@ function hasRimChanged(rest, image) {
   return changeSum >= MAX_RIM_CHANGE * contrastSum;
 }
 
-/** Averages the most complete outlines, which come from frames where the putter is away. */
-function averageBestFits(fits) {
+/** Returns the median of the best outlines, which come from frames where the putter is away. */
+function combineBestFits(fits) {
   'worklet';
 
-  const supports = fits.map(fit => fit.support);
-  const minSupport = computeQuantile(supports, BEST_FIT_QUANTILE) - SUPPORT_TOLERANCE;
-  const bestFits = fits.filter(fit => fit.support >= minSupport);
-  const average = field => computeMean(bestFits.map(fit => fit[field]));
+  const minScore = computeQuantile(
+    fits.map(fit => fit.score),
+    1 - BEST_FIT_FRACTION,
+  );
+  const bestFits = fits.filter(fit => fit.score >= minScore);
+  const getMedian = field =>
+    computeQuantile(
+      bestFits.map(fit => fit[field]),
+      0.5,
+    );
   return {
-    x: average('x'),
-    y: average('y'),
-    radiusPx: average('radiusPx'),
-    support: average('support'),
-    contrastLuma: average('contrastLuma'),
+    x: getMedian('x'),
+    y: getMedian('y'),
+    radiusPx: getMedian('radiusPx'),
+    support: getMedian('support'),
+    contrastLuma: getMedian('contrastLuma'),
+    score: getMedian('score'),
   };
 }
 
@@ -84,33 +90,42 @@ export function createRestingBall(circle, timestampMs) {
   };
 }
 
-/** Returns whether the ball still rests in `image`. `rest.circle` is the best estimate so far. */
-export function watchRestingBall(rest, camera, image, minVisibleFraction) {
+/** Returns whether the ball is in its position, with `minVisibleFraction` of its usual outline. */
+export function isBallResting(rest, camera, image, minVisibleFraction) {
   'worklet';
 
-  const { timestampMs } = image;
-  const { circle } = rest;
-  rest.framesSinceFit += 1;
-  const isFitDue =
-    rest.framesSinceFit >= MIN_FRAMES_PER_FIT && timestampMs - rest.fitMs >= FIT_INTERVAL_MS;
-  if (!isFitDue && !hasRimChanged(rest, image)) {
+  if (!hasRimChanged(rest, image)) {
     return true;
   }
-
-  const edgeSet = findOutlineEdges({ camera, image, background: null, blurPx: [0, 0] }, circle);
-  const position = fitOutlineEdges(edgeSet, false);
-  const shiftPx = Math.hypot(position.x - circle.x, position.y - circle.y);
+  const { circle } = rest;
+  const fit = fitOutline({ camera, image, background: null, blurPx: [0, 0] }, circle);
+  const shiftPx = Math.hypot(fit.x - circle.x, fit.y - circle.y);
   if (
-    position.support < Math.max(MIN_SUPPORT, minVisibleFraction * circle.support) ||
+    fit.support < Math.max(MIN_SUPPORT, minVisibleFraction * circle.support) ||
     shiftPx > Math.max(MAX_SHIFT_PX, MAX_SHIFT_RADII * circle.radiusPx)
   ) {
     return false;
   }
-  rest.fits = rest.fits.slice(1 - MAX_FIT_COUNT).concat([fitOutlineEdges(edgeSet, true)]);
-  rest.circle = averageBestFits(rest.fits);
-  rest.rimPoints = listRimPoints(camera, rest.circle);
+  rest.rimPoints = listRimPoints(camera, circle);
   rest.rimLumas = readLumas(image, rest.rimPoints);
+  return true;
+}
+
+/** Improves `rest.circle` from `image` when a measurement is due, and returns whether it was. */
+export function refineRestingBall(rest, camera, image) {
+  'worklet';
+
+  rest.framesSinceFit += 1;
+  if (
+    rest.framesSinceFit < MIN_FRAMES_PER_FIT ||
+    image.timestampMs - rest.fitMs < FIT_INTERVAL_MS
+  ) {
+    return false;
+  }
+  const fit = measureOutline({ camera, image, background: null, blurPx: [0, 0] }, rest.circle);
+  rest.fits = rest.fits.slice(1 - MAX_FIT_COUNT).concat([fit]);
+  rest.circle = combineBestFits(rest.fits);
   rest.framesSinceFit = 0;
-  rest.fitMs = timestampMs;
+  rest.fitMs = image.timestampMs;
   return true;
 }

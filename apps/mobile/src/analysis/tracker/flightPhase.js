@@ -8,7 +8,7 @@ import {
 } from '../flight/flightAnalysis';
 import { clearFlightFrames, storeFlightFrame, storeRestFrame } from '../flight/frameStore';
 import { getVisibleSegment } from '../geometry/targetLine';
-import { watchRestingBall } from '../rest/restingBall';
+import { isBallResting } from '../rest/restingBall';
 import { hasForwardStroke, measureTempo } from '../stroke/strokeMonitor';
 import { failPutt, finishPutt, getReferenceBall, loseBall } from './trackerState';
 
@@ -58,7 +58,7 @@ function checkReturn(tracker, image) {
 
   const { flight, rest } = tracker;
   flight.returnCheckMs = image.timestampMs;
-  if (watchRestingBall(rest, tracker.camera, image, MIN_RETURN_VISIBLE_FRACTION)) {
+  if (isBallResting(rest, tracker.camera, image, MIN_RETURN_VISIBLE_FRACTION)) {
     storeRestFrame(tracker.frameStore, image, rest.circle);
     tracker.flight = null;
     if (flight.isAnnounced) {

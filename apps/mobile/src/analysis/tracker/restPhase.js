@@ -2,7 +2,7 @@
 
 import { storeRestFrame } from '../flight/frameStore';
 import { getVisibleSegment } from '../geometry/targetLine';
-import { watchRestingBall } from '../rest/restingBall';
+import { isBallResting, refineRestingBall } from '../rest/restingBall';
 import { isPutterStill } from '../stroke/strokeMonitor';
 import { startFlight } from './flightPhase';
 import { searchGuideBox } from './searchPhase';
@@ -42,12 +42,12 @@ function announceBall(tracker) {
 function replaceSpareBall(tracker, image) {
   'worklet';
 
-  const { circle, framesSinceFit } = tracker.rest;
+  const { circle } = tracker.rest;
   const [x, y] = tracker.ballPoint;
   const maxDistancePx =
     Math.hypot(circle.x - x, circle.y - y) - MIN_REPLACEMENT_GAIN_RADII * circle.radiusPx;
-  const isFrameBusy = framesSinceFit === 0 || tracker.events.length > 0;
-  if (maxDistancePx <= 0 || isFrameBusy || !isPutterStill(tracker.strokeMonitor)) {
+
+  if (maxDistancePx <= 0 || !isPutterStill(tracker.strokeMonitor)) {
     return;
   }
   const other = searchGuideBox(tracker, image);
@@ -60,11 +60,12 @@ function replaceSpareBall(tracker, image) {
   }
 }
 
-export function stepRestPhase(tracker, image) {
+/** Without `hasSpareTime`, only the work that every frame needs is done. */
+export function stepRestPhase(tracker, image, hasSpareTime) {
   'worklet';
 
   const { rest } = tracker;
-  if (watchRestingBall(rest, tracker.camera, image, MIN_VISIBLE_FRACTION)) {
+  if (isBallResting(rest, tracker.camera, image, MIN_VISIBLE_FRACTION)) {
     const hasSettled =
       image.timestampMs - rest.foundMs >= MIN_REST_MS && tracker.shiftStartMs === null;
     if (tracker.restAnnouncement !== null || hasSettled) {
@@ -72,6 +73,8 @@ export function stepRestPhase(tracker, image) {
     }
     if (tracker.restAnnouncement === 'armed') {
       storeRestFrame(tracker.frameStore, image, rest.circle);
+    }
+    if (hasSpareTime && !refineRestingBall(rest, tracker.camera, image) && tracker.isLineFixed) {
       replaceSpareBall(tracker, image);
     }
     return;
