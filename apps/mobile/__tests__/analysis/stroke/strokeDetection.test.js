@@ -1,8 +1,4 @@
-import {
-  findCompletedStrokeMs,
-  hasApproach,
-  isStill,
-} from '../../../src/analysis/stroke/strokeDetection';
+import { findCompletedStrokeMs, isStill } from '../../../src/analysis/stroke/strokeDetection';
 import { ADDRESS_DISTANCE_M, buildStroke, buildTraceEntries } from '../../../test/strokeBuilders';
 
 const stroke = buildStroke();
@@ -39,20 +35,6 @@ describe('findCompletedStrokeMs', () => {
 
   it('ignores a swaying shadow that covers the whole strip', () => {
     expect(findFirstStrokeMs(stroke.getDistanceM, { spreadM: 0.2 })).toBeUndefined();
-  });
-});
-
-describe('hasApproach', () => {
-  it.each([
-    [true, 'a full stroke', stroke.getDistanceM],
-    [true, 'a nudge', buildStroke({ lengthM: 0.015 }).getDistanceM],
-    [false, 'a still putter', () => ADDRESS_DISTANCE_M],
-    [false, 'a rake from the target side', timeMs => -0.2 + timeMs / 10000],
-    [false, 'a putter that moves away', timeMs => timeMs / 10000],
-  ])('is %s for %s', (expected, _, getDistanceM) => {
-    const entries = buildTraceEntries(getDistanceM, stroke.impactMs);
-
-    expect(hasApproach(entries, stroke.impactMs)).toBe(expected);
   });
 });
 

@@ -18,11 +18,6 @@ const MIN_ADDRESS_DISTANCE_M = -0.04;
 const MAX_STEP_FRACTION = 0.6;
 const MAX_SPREAD_M = 0.17;
 
-const APPROACH_MS = 400;
-const FINAL_APPROACH_MS = 100;
-const MIN_APPROACH_M = 0.003;
-const MIN_APPROACH_START_M = 0.02;
-
 // The long window outlasts a top that is out of view; the short one reacts to a takeaway.
 const LONG_STILL_WINDOW_MS = 800;
 const SHORT_STILL_WINDOW_MS = 100;
@@ -68,17 +63,6 @@ export function findCompletedStrokeMs(entries) {
   const contactIndex = firstIndex + contact.index;
   const impactMs = entries[contactIndex].endMs;
   return isStroke(entries.slice(0, contactIndex + 1), impactMs) ? impactMs : null;
-}
-
-/** Returns whether something approached the ball from behind just before `impactMs`. */
-export function hasApproach(entries, impactMs) {
-  'worklet';
-
-  const early = averageMotion(entries, impactMs - APPROACH_MS, impactMs - FINAL_APPROACH_MS);
-  const late = averageMotion(entries, impactMs - FINAL_APPROACH_MS, impactMs);
-  return (
-    early.distanceM >= MIN_APPROACH_START_M && early.distanceM - late.distanceM >= MIN_APPROACH_M
-  );
 }
 
 /** Returns whether the recent motion is no more than noise and the tremor of hands. */

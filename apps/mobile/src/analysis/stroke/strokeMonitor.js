@@ -2,7 +2,8 @@
 
 import { createMotionTrace, extendMotionTrace } from './motionTrace';
 import { createSampleStrip } from './sampleStrip';
-import { findCompletedStrokeMs, hasApproach, isStill } from './strokeDetection';
+import { isStrike } from './strikeCheck';
+import { findCompletedStrokeMs, isStill } from './strokeDetection';
 import { computeTempo } from './strokeTempo';
 
 const MIN_STROKE_INTERVAL_MS = 500;
@@ -63,7 +64,7 @@ export function detectStroke(monitor) {
 export function hasForwardStroke(monitor, impactMs) {
   'worklet';
 
-  return hasApproach(monitor.trace.entries, impactMs);
+  return isStrike(monitor.trace.entries, impactMs);
 }
 
 /** Returns `{backstrokeMs, forwardMs}` of the stroke that ends at `impactMs`; null if unknown. */
