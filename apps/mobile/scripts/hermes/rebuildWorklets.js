@@ -7,16 +7,25 @@ export function evaluateSource(source) {
 }
 
 /**
+ * As on a phone, every capture of a worklet gets its own copy, which compiles on its first call.
+ *
  * @param {import('./serializeWorklets').SerializedWorklets} serialized
  * @returns {Record<string, Function>}
  */
-export function rebuildWorklets(serialized) {
-  const worklets = [];
-  const evaluateValue = source => evaluateSource(`worklets => (${source})`)(worklets);
-  serialized.worklets.forEach(({ code, closureSource }) => {
-    worklets.push(evaluateSource(code).bind({ __closure: evaluateValue(closureSource) }));
-  });
-  return evaluateValue(serialized.exportsSource);
+export function rebuildWorklets({ worklets, exportsSource }) {
+  const compileFactory = source => evaluateSource(`copyWorklet => (${source})`);
+  const closureFactories = worklets.map(worklet => compileFactory(worklet.closureSource));
+
+  function copyWorklet(index) {
+    const closure = closureFactories[index](copyWorklet);
+    let compiled = null;
+    return (...args) => {
+      compiled ??= evaluateSource(worklets[index].code);
+      return compiled.apply({ __closure: closure }, args);
+    };
+  }
+
+  return compileFactory(exportsSource)(copyWorklet);
 }
 
 /** Rebuilds the worklet `run` and returns the result of calling it without arguments. */

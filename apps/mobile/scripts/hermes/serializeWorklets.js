@@ -2,7 +2,7 @@
  * Reduces worklets to what react-native-worklets-core copies to its runtime: the code string that
  * Babel generated, and the captured values.
  *
- * @typedef {object} SerializedWorklets In each source, `worklets[i]` is the rebuilt `worklets[i]`.
+ * @typedef {object} SerializedWorklets In each source, `copyWorklet(i)` stands for `worklets[i]`.
  * @property {{code: string, closureSource: string}[]} worklets
  * @property {string} exportsSource
  */
@@ -25,7 +25,7 @@ export function serializeWorklets(workletsByName) {
         indexByFunction.set(value, worklets.length);
         worklets.push({ code: value.__initData.code, closureSource });
       }
-      return `worklets[${indexByFunction.get(value)}]`;
+      return `copyWorklet(${indexByFunction.get(value)})`;
     }
     if (typeof value === 'function') {
       throw new TypeError(`${path} is a function without the 'worklet' directive`);
