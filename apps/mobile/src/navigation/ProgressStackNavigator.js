@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import ProgressHomeScreen from '../screens/progress/ProgressHomeScreen';
+import SessionHistoryScreen from '../screens/progress/SessionHistoryScreen';
 import { STACK_NAVIGATOR_PROPS } from './stackOptions';
 
 const Stack = createNativeStackNavigator();
@@ -8,6 +9,7 @@ export default function ProgressStackNavigator() {
   return (
     <Stack.Navigator {...STACK_NAVIGATOR_PROPS}>
       <Stack.Screen name="ProgressHome" component={ProgressHomeScreen} />
+      <Stack.Screen name="SessionHistory" component={SessionHistoryScreen} />
     </Stack.Navigator>
   );
 }
