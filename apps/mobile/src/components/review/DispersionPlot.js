@@ -12,6 +12,7 @@ import { OverlayTheme } from '../../context/ThemeContext';
 import TurfStripes from '../../design-system/components/TurfStripes';
 import { stylePropType } from '../../design-system/propTypes';
 import { radii } from '../../design-system/spacing';
+import { fixedColors } from '../../design-system/themes';
 import { computeDispersionLayout } from '../../domain/dispersion';
 import { summarizePutts } from '../../domain/statistics';
 import useLayoutSize from '../../hooks/useLayoutSize';
@@ -30,7 +31,7 @@ const VARIANTS = {
 };
 
 const styles = StyleSheet.create({
-  full: { height: 204 },
+  full: { height: 204, backgroundColor: fixedColors.turf800 },
   compact: {},
   thumbnail: { ...THUMBNAIL_SIZE, borderRadius: radii.control, overflow: 'hidden' },
 });
