@@ -1,0 +1,67 @@
+/** The controls over the top of the camera: close, `children`, and the measured frame rate. */
+
+import PropTypes from 'prop-types';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { OverlayTheme } from '../../context/ThemeContext';
+import Chip from '../../design-system/components/Chip';
+import FocusedStatusBar from '../../design-system/components/FocusedStatusBar';
+import IconButton from '../../design-system/components/IconButton';
+import { spacing } from '../../design-system/spacing';
+import { isSlowMotionRate } from '../../domain/frameRate';
+import { captureStorePropType } from './propTypes';
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  controls: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});
+
+function CameraTopBar({ store, children = undefined }) {
+  const { t } = useTranslation('capture');
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const fps = useStore(store, state => state.fps);
+  return (
+    <OverlayTheme>
+      <FocusedStatusBar />
+      <View style={[styles.bar, { top: insets.top + spacing.sm }]}>
+        <IconButton
+          variant="overlay"
+          icon="close"
+          label={t('common:close')}
+          onPress={() => navigation.goBack()}
+        />
+        <View style={styles.controls}>
+          {children}
+          {fps > 0 && (
+            <Chip
+              testID="frame-rate"
+              variant="overlay"
+              icon="videocam"
+              iconColor={isSlowMotionRate(fps) ? 'success' : 'primaryText'}
+              label={t('frameRate', { fps })}
+            />
+          )}
+        </View>
+      </View>
+    </OverlayTheme>
+  );
+}
+
+CameraTopBar.propTypes = {
+  store: captureStorePropType.isRequired,
+  children: PropTypes.node,
+};
+
+export default CameraTopBar;

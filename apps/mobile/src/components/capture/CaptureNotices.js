@@ -1,0 +1,25 @@
+/** Warnings that do not stop capture: a low frame rate and low storage. */
+
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import Notice from '../../design-system/components/Notice';
+import { isSlowMotionRate } from '../../domain/frameRate';
+import { captureStorePropType } from './propTypes';
+
+function CaptureNotices({ store }) {
+  const { t } = useTranslation('capture');
+  const hasLowFrameRate = useStore(store, ({ fps }) => fps > 0 && !isSlowMotionRate(fps));
+  const hasLowStorage = useStore(store, state => state.isStorageLow);
+  return (
+    <>
+      {hasLowFrameRate && <Notice tone="warning" message={t('notice.lowFrameRate')} />}
+      {hasLowStorage && <Notice tone="warning" message={t('notice.lowStorage')} />}
+    </>
+  );
+}
+
+CaptureNotices.propTypes = {
+  store: captureStorePropType.isRequired,
+};
+
+export default CaptureNotices;

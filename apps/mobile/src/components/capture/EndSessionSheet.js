@@ -1,0 +1,34 @@
+/** Asks before the close button or Android's back button abandons a capture. */
+
+import PropTypes from 'prop-types';
+import { useTranslation } from 'react-i18next';
+import ConfirmSheet from '../../design-system/components/ConfirmSheet';
+import useLeaveGuard from '../../hooks/capture/useLeaveGuard';
+import { capturePropType } from './propTypes';
+
+function EndSessionSheet({ capture, onEndSession }) {
+  const { t } = useTranslation('capture');
+  const hasPutts = capture.putts.length > 0;
+  const { isConfirming, cancelLeave } = useLeaveGuard(capture.hasStarted);
+  return (
+    <ConfirmSheet
+      isOpen={isConfirming}
+      title={t('end.title')}
+      message={t(hasPutts ? 'end.message' : 'end.emptyMessage')}
+      confirmLabel={t('end.action')}
+      cancelLabel={t('end.cancel')}
+      onCancel={cancelLeave}
+      onConfirm={() => {
+        cancelLeave();
+        onEndSession();
+      }}
+    />
+  );
+}
+
+EndSessionSheet.propTypes = {
+  capture: capturePropType.isRequired,
+  onEndSession: PropTypes.func.isRequired,
+};
+
+export default EndSessionSheet;

@@ -1,0 +1,41 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { resolveStimp } from '../../domain/calibration';
+import { selectVoiceCue } from '../../domain/capture/captureSelectors';
+import { formatSpokenResult } from '../../i18n/speechText';
+import useFormatter from '../useFormatter';
+import useSettings from '../useSettings';
+import useStableCallback from '../useStableCallback';
+import useSpeech from './useSpeech';
+
+/** Speaks the transitions of `machine` that the golfer has to know about. */
+export default function useCaptureVoice(machine, { putts, getResultSpeech, readySpeech }) {
+  const { t } = useTranslation('voice');
+  const formatter = useFormatter();
+  const settings = useSettings();
+  const { speakText, isSpeaking } = useSpeech();
+  const previousRef = useRef(machine);
+
+  function getCueText(cue) {
+    if (cue === 'result') {
+      const { putt } = machine;
+      const text = formatSpokenResult(t, formatter, putt, resolveStimp(settings, putt.captureFps));
+      return getResultSpeech ? getResultSpeech(putt, putts, text) : text;
+    }
+    return cue === 'ready' && readySpeech ? readySpeech : t(cue);
+  }
+
+  const speakCue = useStableCallback(cue => {
+    const text = cue && getCueText(cue);
+    if (text) {
+      speakText(text);
+    }
+  });
+
+  useEffect(() => {
+    speakCue(selectVoiceCue(previousRef.current, machine));
+    previousRef.current = machine;
+  }, [machine, speakCue]);
+
+  return { speakText, isSpeaking };
+}

@@ -1,0 +1,26 @@
+import { resolveStimp } from '../../domain/calibration';
+import buildPuttFields from '../../domain/capture/puttFields';
+import chooseTip from '../../domain/tips';
+import useSettings from '../useSettings';
+
+/** Returns the function that turns a tracker outcome into a putt's fields, with stimp and tip. */
+export default function usePuttBuilder({ sessionFields, targetDistanceM, stimpFt, putts }) {
+  const settings = useSettings();
+
+  return function buildPutt(outcome, { clip, geometry }) {
+    const { captureFps } = outcome.measurement ?? outcome;
+    const surface = resolveStimp(settings, captureFps);
+    const context = { targetDistanceM, stimpFt: stimpFt ?? surface.stimpFt, clip, geometry };
+    const putt = buildPuttFields(outcome, context);
+    if (putt.status === 'failed' || sessionFields.kind === 'green') {
+      return putt;
+    }
+    const tip = chooseTip(putt, putts, {
+      handedness: settings.handedness,
+      tempoRatio: settings.tempoRatio,
+      isCalibrated: surface.isCalibrated,
+      isPaceVaried: sessionFields.drillType === 'ladder',
+    });
+    return { ...putt, tip };
+  };
+}
