@@ -9,6 +9,7 @@ import { AppRegistry } from 'react-native';
 import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-context';
 import { createStore } from 'zustand';
 import App from '../App';
+import transport from '../src/device/transport';
 import { captureElement, createAudioPlayer, speakUtterance } from './browser/browserOutputs';
 import createLocalStorageMap from './browser/createLocalStorageMap';
 import ControlPanel from './controls/ControlPanel';
@@ -24,7 +25,13 @@ const { api, ...locale } = Object.fromEntries(new URLSearchParams(window.top.loc
 const outputStore = createStore(() => ({ utterance: null, share: null }));
 
 const services = {
-  ...createFakeServices({ apiBaseUrl: api, locale, createMap: createLocalStorageMap }),
+  ...createFakeServices({
+    apiBaseUrl: api,
+    locale,
+    createMap: createLocalStorageMap,
+    serverTransport: transport,
+    isGuest: false,
+  }),
   audio: createFakeAudio(createAudioPlayer),
   sharing: createFakeSharing({
     captureView: captureElement,

@@ -1,25 +1,34 @@
+import axios from 'axios';
 import { fromByteArray, toByteArray } from 'base64-js';
 
 const DEFAULT_FREE_BYTES = 20e9;
 
 /** The clip directory as a Map from clip name to base64 content. */
-export default function createFakeFiles(clips = new Map()) {
+export default function createFakeFiles(clips = new Map(), transport = null) {
   let freeBytes = DEFAULT_FREE_BYTES;
 
   const readClip = clipName => toByteArray(clips.get(clipName));
+  const writeClip = (clipName, bytes) => clips.set(clipName, fromByteArray(new Uint8Array(bytes)));
 
   async function downloadClip({ url, headers, clipName }) {
-    const response = await fetch(url, { headers });
-    if (response.status === 200) {
-      clips.set(clipName, fromByteArray(new Uint8Array(await response.arrayBuffer())));
+    const { status, data } = await axios.get(url, {
+      adapter: transport.sendRequest,
+      headers,
+      responseType: 'arraybuffer',
+      validateStatus: null,
+    });
+    if (status === 200) {
+      writeClip(clipName, data);
     }
-    return response.status;
+    return status;
   }
 
   return {
     downloadClip,
     // The fake camera's recordings are data URIs, so there is no temporary file to discard.
-    importClip: (sourcePath, clipName) => downloadClip({ url: sourcePath, clipName }),
+    async importClip(dataUri, clipName) {
+      writeClip(clipName, await (await fetch(dataUri)).arrayBuffer());
+    },
     discardRecording: async () => {},
     deleteTemporaryFiles: async () => {},
     getFreeBytes: async () => freeBytes,
@@ -36,7 +45,7 @@ export default function createFakeFiles(clips = new Map()) {
       setFreeBytes(byteCount = DEFAULT_FREE_BYTES) {
         freeBytes = byteCount;
       },
-      writeClip: (clipName, bytes) => clips.set(clipName, fromByteArray(bytes)),
+      writeClip,
     },
   };
 }

@@ -1,14 +1,44 @@
 /** Builds the app's services and stores on the adapters that the entry point supplies. */
 
 import createI18n from '../i18n/createI18n';
+import createAuthApi from '../services/api/authApi';
+import { createHttpClient } from '../services/api/httpClient';
 import { scheduleClipCleanup } from '../services/records/clipFiles';
+import createClipService from '../services/records/clipService';
 import createRecordDatabase from '../services/records/recordDatabase';
 import createRecordService from '../services/records/recordService';
 import { toOwnerId } from '../services/records/storageKeys';
 import createAccountStore from './accountStore';
+import createCoachingStore from './coachingStore';
 import createPremiumStore from './premiumStore';
 import createSettingsStore from './settingsStore';
+import createSyncStore from './syncStore';
 import createToastStore from './toastStore';
+
+/** Builds the record storage, the account and the sync between them. */
+function createDataLayer(adapters, settings) {
+  const { files } = adapters;
+  const httpClient = createHttpClient(adapters);
+  const database = createRecordDatabase(adapters.keyValueStorage);
+  const account = createAccountStore({
+    adapters,
+    authApi: createAuthApi(httpClient),
+    database,
+    settings,
+  });
+  const getOwnerId = () => toOwnerId(account.getState().user);
+  const records = createRecordService({ database, files, getOwnerId });
+  const { notifyChange } = records;
+  const sync = createSyncStore({ adapters, httpClient, database, records, account, settings });
+  const { getApi } = sync.getState();
+  const api = {
+    getCoaching: async windowDays => getApi().getCoaching(windowDays),
+    downloadClip: async key => getApi().downloadClip(key),
+    deleteAccount: async () => getApi().deleteAccount(),
+  };
+  const clips = createClipService({ api, database, files, getOwnerId, notifyChange });
+  return { database, account, sync, services: { api, clips, records } };
+}
 
 export default function createRuntime(adapters) {
   const i18n = createI18n(adapters.locale.getLocale().language);
@@ -24,12 +54,11 @@ export default function createRuntime(adapters) {
       }),
   });
   const premium = createPremiumStore(adapters);
-  const account = createAccountStore(adapters);
-  const { files } = adapters;
-  const database = createRecordDatabase(adapters.keyValueStorage);
-  const getOwnerId = () => toOwnerId(account.getState().user);
-  const records = createRecordService({ database, files, getOwnerId });
+  const { database, account, sync, services } = createDataLayer(adapters, settings);
+  const { files, network } = adapters;
+  const coaching = createCoachingStore({ ...services, database, network, account, premium });
 
+  account.subscribe(({ user }) => premium.getState().setGrantedByServer(user?.isPremium ?? false));
   settings.subscribe(({ language }) => {
     if (language !== i18n.language) {
       i18n.changeLanguage(language);
@@ -38,8 +67,8 @@ export default function createRuntime(adapters) {
 
   return {
     i18n,
-    services: { ...adapters, records },
-    stores: { account, premium, settings, toast },
+    services: { ...adapters, ...services },
+    stores: { account, coaching, premium, settings, sync, toast },
 
     /** Reads what the first screen needs. Rejects when storage cannot be read. */
     async loadState() {
@@ -50,6 +79,8 @@ export default function createRuntime(adapters) {
     startListeners() {
       const stopFunctions = [
         scheduleClipCleanup({ database, files }),
+        sync.getState().startSync(),
+        coaching.getState().watchCoaching(),
         premium.getState().watchEntitlement(),
         adapters.locale.addLocaleListener(settings.getState().refreshDefaults),
       ];

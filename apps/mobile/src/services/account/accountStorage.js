@@ -8,13 +8,11 @@ import { ACCOUNT_KEY } from '../records/storageKeys';
  * @typedef {object} AccountState
  * @property {import('../api/schema').components['schemas']['User'] | null} user
  * @property {boolean} isGuest Whether the user chose to continue without an account.
- * @property {object} pendingPreferences Changed account fields that the server does not have yet.
- * @property {string | null} erasingOwnerId The owner whose data is being erased from this phone.
+ * @property {string | null} erasingOwnerId The deleted account whose data is being erased from this phone.
  */
 export const SIGNED_OUT_STATE = {
   user: null,
   isGuest: false,
-  pendingPreferences: {},
   erasingOwnerId: null,
 };
 
@@ -22,7 +20,6 @@ const accountStateSchema = z
   .object({
     user: z.object({ id: z.string(), email: z.string() }).nullable(),
     isGuest: z.boolean(),
-    pendingPreferences: z.record(z.string()),
     erasingOwnerId: z.string().nullable(),
   })
   .partial();
@@ -33,6 +30,6 @@ export async function loadAccountState(keyValueStorage) {
   return { ...SIGNED_OUT_STATE, ...parseJson(json, accountStateSchema) };
 }
 
-export function saveAccountState(keyValueStorage, accountState) {
-  return keyValueStorage.setItem(ACCOUNT_KEY, JSON.stringify(accountState));
+export function saveAccountState(keyValueStorage, { user, isGuest, erasingOwnerId }) {
+  return keyValueStorage.setItem(ACCOUNT_KEY, JSON.stringify({ user, isGuest, erasingOwnerId }));
 }

@@ -64,6 +64,11 @@ export default function openPartition(transaction, ownerId) {
       return replaceRecord(type, record.id, record);
     },
 
+    async listIds(indexes) {
+      const entries = await Promise.all(indexes.map(index => openIndex(index).listEntries()));
+      return entries.flat().map(getEntryId);
+    },
+
     /** Resolves to the records in `index` from the timestamp `since`, oldest first. */
     async listRecords(type, index, since) {
       return resolveEntries(type, await openIndex(index).listEntries(since));

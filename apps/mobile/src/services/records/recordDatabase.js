@@ -5,7 +5,7 @@ import { forEachBatch } from '../iteration';
 import createJournaledStorage from './journaledStorage';
 import openPartition from './partition';
 import repairStorage from './repairStorage';
-import { parseKey, REPAIR_MARKER_KEY } from './storageKeys';
+import { GUEST_OWNER_ID, parseKey, REPAIR_MARKER_KEY } from './storageKeys';
 import { CorruptStorageError, createTransaction } from './transaction';
 
 /** The most putts to write in one transaction: Android cannot read a journal above 2 MB. */
@@ -16,6 +16,7 @@ const REMOVAL_BATCH_SIZE = 2000;
 export default function createRecordDatabase(keyValueStorage) {
   const storage = createJournaledStorage(keyValueStorage);
   const enqueueTask = createTaskQueue();
+  const erasedAccountIds = new Set();
   let mayNeedRepair = true;
 
   async function resumeRepair() {
@@ -30,7 +31,8 @@ export default function createRecordDatabase(keyValueStorage) {
     const transaction = createTransaction(storage.readValues);
     const result = await runOperation(openPartition(transaction, ownerId));
     const changes = transaction.listChanges();
-    if (changes.length > 0) {
+    // A capture that was open when its account was deleted must not write new keys.
+    if (changes.length > 0 && !erasedAccountIds.has(ownerId)) {
       await storage.commitChanges(changes);
     }
     return result;
@@ -60,6 +62,9 @@ export default function createRecordDatabase(keyValueStorage) {
     /** Removes every key of `ownerId`. It is not atomic, so the caller repeats it after a crash. */
     removePartition: ownerId =>
       enqueueTask(async () => {
+        if (ownerId !== GUEST_OWNER_ID) {
+          erasedAccountIds.add(ownerId);
+        }
         const keys = (await storage.listKeys()).filter(key => parseKey(key).ownerId === ownerId);
         const changes = keys.map(key => [key, null]);
         await forEachBatch(changes, REMOVAL_BATCH_SIZE, storage.commitChanges);

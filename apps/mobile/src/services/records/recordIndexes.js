@@ -4,6 +4,8 @@
 const defineDailyIndex = name => ({ name, prefixLengths: [0, 'YYYY'.length, 'YYYY-MM-DD'.length] });
 const defineFlatIndex = name => ({ name, prefixLengths: [0] });
 
+export const UPLOAD_ORDER = ['session', 'putt', 'round', 'tombstone'];
+
 export const SESSIONS_INDEX = defineDailyIndex('sessions');
 export const PUTTS_INDEX = defineDailyIndex('putts');
 export const OPEN_SESSIONS_INDEX = defineDailyIndex('openSessions');
@@ -16,11 +18,24 @@ export const getChildIndex = (type, sessionId) => defineFlatIndex(`children/${ty
 export const getPendingIndex = uploadType => defineDailyIndex(`pending/${uploadType}`);
 export const getRejectedIndex = uploadType => defineDailyIndex(`rejected/${uploadType}`);
 
+// The clips of rejected putts, which the server would not accept.
+const BLOCKED_CLIPS_INDEX = defineDailyIndex('blockedClips');
+
+export const LOCAL_ONLY_CLIP_INDEXES = [
+  getPendingIndex('clip'),
+  getRejectedIndex('clip'),
+  BLOCKED_CLIPS_INDEX,
+];
+
 const getUploadIndex = (uploadType, errorCode) =>
   errorCode ? getRejectedIndex(uploadType) : getPendingIndex(uploadType);
 
-const getClipIndex = putt =>
-  putt.clipRemoteKey ? UPLOADED_CLIPS_INDEX : getUploadIndex('clip', putt.clipSyncError);
+function getClipIndex(putt) {
+  if (putt.clipRemoteKey) {
+    return UPLOADED_CLIPS_INDEX;
+  }
+  return putt.syncError ? BLOCKED_CLIPS_INDEX : getUploadIndex('clip', putt.clipSyncError);
+}
 
 // Only the phone that started a session or round may resume or close it.
 const INDEX_RULES = {
@@ -40,10 +55,12 @@ const INDEX_RULES = {
   tombstone: () => [],
 };
 
+export const getRecordDate = record =>
+  new Date(record.startedAt ?? record.createdAt ?? record.updatedAt);
+
 /** Returns `{index, entry}` for each index that lists `record`. */
 export function listIndexEntries(type, record) {
-  const timestamp = new Date(record.startedAt ?? record.createdAt ?? record.updatedAt);
-  const entry = `${timestamp.toISOString()}/${record.id}`;
+  const entry = `${getRecordDate(record).toISOString()}/${record.id}`;
   return [...INDEX_RULES[type](record), !record.synced && getUploadIndex(type, record.syncError)]
     .filter(Boolean)
     .map(index => ({ index, entry }));

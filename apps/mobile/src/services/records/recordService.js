@@ -2,17 +2,15 @@
 
 import { createStore } from 'zustand';
 import { deleteClipFiles } from './clipFiles';
+import { eraseGuestRecords } from './eraseRecords';
 import * as queries from './recordQueries';
 import { deleteRecord, saveRecord, updateRecord } from './recordWrites';
 import { GUEST_OWNER_ID } from './storageKeys';
+import { summarizeUploads } from './uploadStatus';
 
-/**
- * @param {object} options
- * @param {() => string} options.getOwnerId
- * @param {() => void} [options.onEdit] Called after each write by the user.
- */
-export default function createRecordService({ database, files, getOwnerId, onEdit = () => {} }) {
+export default function createRecordService({ database, files, getOwnerId }) {
   const changeCounter = createStore(() => 0);
+  const editCounter = createStore(() => 0);
   const accountIdByRecordId = new Map();
 
   const notifyChange = () => changeCounter.setState(count => count + 1);
@@ -36,7 +34,7 @@ export default function createRecordService({ database, files, getOwnerId, onEdi
   async function writeRecord(record, runOperation) {
     const result = await database.runTransaction(resolveOwnerId(record), runOperation);
     notifyChange();
-    onEdit();
+    editCounter.setState(count => count + 1);
     return result;
   }
 
@@ -59,6 +57,7 @@ export default function createRecordService({ database, files, getOwnerId, onEdi
     updatePutt: createUpdater('putt'),
     deleteSession: createDeleter('session'),
     deletePutt: createDeleter('putt'),
+    eraseGuestRecords: () => eraseGuestRecords({ database, files }).finally(notifyChange),
 
     getSession: createGetter('session'),
     getPutt: createGetter('putt'),
@@ -69,9 +68,12 @@ export default function createRecordService({ database, files, getOwnerId, onEdi
     listOpenSessions: createReader(queries.listOpenSessions),
     listSessionPage: createReader(queries.listSessionPage),
     listActivitySince: createReader(queries.listActivitySince),
+    summarizeUploads: createReader(summarizeUploads),
 
     notifyChange,
     getChangeCount: changeCounter.getState,
     addChangeListener: changeCounter.subscribe,
+    /** Reports the user's own writes, and not those of sync. */
+    addEditListener: editCounter.subscribe,
   };
 }

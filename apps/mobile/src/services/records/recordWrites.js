@@ -1,7 +1,7 @@
 /** Changes to one partition's records. */
 
 import { forEachInSeries } from '../iteration';
-import { getChildIndex, getEntryId } from './recordIndexes';
+import { getChildIndex } from './recordIndexes';
 import { GUEST_OWNER_ID, toUserId } from './storageKeys';
 
 /** The server accepts only a later `updatedAt`, even if the phone's clock has moved back. */
@@ -32,15 +32,23 @@ export async function updateRecord(partition, type, id, changes) {
   return storedRecord && saveRecord(partition, type, { ...storedRecord, ...changes });
 }
 
+/** Like `updateRecord`, for bookkeeping fields: it changes neither `updatedAt` nor `synced`. */
+export async function setLocalFields(partition, type, id, fields) {
+  const storedRecord = await partition.getRecord(type, id);
+  return storedRecord && partition.putRecord(type, { ...storedRecord, ...fields });
+}
+
 async function removeChildren(partition, type, sessionId) {
-  const entries = await partition.openIndex(getChildIndex(type, sessionId)).listEntries();
-  const ids = entries.map(getEntryId);
+  const ids = await partition.listIds([getChildIndex(type, sessionId)]);
   await forEachInSeries(ids, id => partition.removeRecord(type, id));
   return ids;
 }
 
 /** Removes a record with its children, and resolves to the ids of the removed putts. */
 export async function removeRecordTree(partition, type, id) {
+  if (!(await partition.getRecord(type, id))) {
+    return [];
+  }
   await partition.removeRecord(type, id);
   if (type === 'session') {
     await removeChildren(partition, 'round', id);
@@ -51,10 +59,7 @@ export async function removeRecordTree(partition, type, id) {
 
 /** Like `removeRecordTree`, and leaves a tombstone until the server has the deletion. */
 export async function deleteRecord(partition, type, id) {
-  if (!(await partition.getRecord(type, id))) {
-    return [];
-  }
-  if (partition.ownerId !== GUEST_OWNER_ID) {
+  if (partition.ownerId !== GUEST_OWNER_ID && (await partition.getRecord(type, id))) {
     await partition.putRecord('tombstone', {
       id,
       type,

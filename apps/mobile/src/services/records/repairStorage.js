@@ -4,7 +4,7 @@ import { forEachBatch, forEachInSeries } from '../iteration';
 import openPartition from './partition';
 import { listIndexEntries } from './recordIndexes';
 import { parseJson, RECORD_SCHEMAS } from './recordSchemas';
-import { buildKey, parseKey, REPAIR_MARKER_KEY, toUserId } from './storageKeys';
+import { buildKey, getRevisionKey, parseKey, REPAIR_MARKER_KEY, toUserId } from './storageKeys';
 import { createTransaction } from './transaction';
 
 const KEY_BATCH_SIZE = 100;
@@ -35,7 +35,7 @@ async function rebuildPartition(storage, partition, recordKeys) {
     if (record?.id !== id) {
       transaction.setValue(buildKey(ownerId, 'quarantine', id), { type, json });
       // Without a revision, the next pull starts over and restores the server's copy.
-      transaction.setValue(buildKey(ownerId, 'state', 'revision'), null);
+      transaction.setValue(getRevisionKey(ownerId), null);
       transaction.setValue(key, null);
       return;
     }

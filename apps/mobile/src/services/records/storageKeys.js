@@ -12,6 +12,9 @@ export function buildKey(ownerId, section, name) {
   return `${FORMAT_VERSION}/${ownerId}/${section}/${name}`;
 }
 
+/** The key of the last change-feed revision that has been applied. */
+export const getRevisionKey = ownerId => buildKey(ownerId, 'state', 'revision');
+
 /** `section` and `name` are undefined for a key that has no owner. */
 export function parseKey(key) {
   const [, ownerId, section, name] = key.split('/');

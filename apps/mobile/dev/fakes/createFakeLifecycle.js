@@ -1,0 +1,6 @@
+import createListenerSet from './createListenerSet';
+
+export default function createFakeLifecycle() {
+  const { addListener, notifyListeners } = createListenerSet();
+  return { addForegroundListener: addListener, controls: { enterForeground: notifyListeners } };
+}
