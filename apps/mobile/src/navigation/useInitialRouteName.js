@@ -1,3 +1,5 @@
+import useAccount from '../hooks/useAccount';
+
 export default function useInitialRouteName() {
-  return 'Tabs';
+  return useAccount(account => (account.user || account.isGuest ? 'Tabs' : 'SignIn'));
 }

@@ -1,3 +1,106 @@
+/** Takes the code that was emailed to `route.params.email`. */
+
+import { useRef } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { Trans, useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import CodeInput from '../../components/account/CodeInput';
+import SignInError from '../../components/account/SignInError';
+import AppText from '../../design-system/components/AppText';
+import Button from '../../design-system/components/Button';
+import IconTile from '../../design-system/components/IconTile';
+import NavigationHeader from '../../design-system/components/NavigationHeader';
+import Screen from '../../design-system/components/Screen';
+import { spacing } from '../../design-system/spacing';
+import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '../../domain/signInInput';
+import useCodeEntry from '../../hooks/useCodeEntry';
+import formatCountdown from '../../i18n/formatCountdown';
+
+// In a shorter window the icon would push the code under the keyboard.
+const MIN_HEIGHT_FOR_ICON = 760;
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.sm, gap: spacing.md },
+  heading: { gap: spacing.sm },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    marginTop: -spacing.sm,
+  },
+  countdown: { fontVariant: ['tabular-nums'] },
+});
+
 export default function CodeEntryScreen() {
-  return null;
+  const { t } = useTranslation('account');
+  const navigation = useNavigation();
+  const { email } = useRoute().params;
+  const { height: windowHeight } = useWindowDimensions();
+  const entry = useCodeEntry(email);
+  const inputRef = useRef(null);
+
+  const restartEntry = () => {
+    entry.changeCode('');
+    inputRef.current.focus();
+  };
+
+  return (
+    <Screen header={<NavigationHeader onLeave={navigation.goBack} />}>
+      <View style={styles.content}>
+        {windowHeight >= MIN_HEIGHT_FOR_ICON && <IconTile icon="mail-unread-outline" />}
+        <View style={styles.heading}>
+          <AppText role="heading" variant="title1">
+            {t('code.title')}
+          </AppText>
+          <AppText color="textSecondary">
+            <Trans
+              t={t}
+              i18nKey="code.instructions"
+              values={{ email, length: CODE_LENGTH, minutes: CODE_LIFETIME_MINUTES }}
+              components={{ bold: <AppText variant="bodyStrong" /> }}
+            />
+          </AppText>
+        </View>
+        <CodeInput
+          ref={inputRef}
+          testID="code-input"
+          label={t('code.label')}
+          value={entry.code}
+          isInvalid={entry.isRefused}
+          onChangeText={entry.changeCode}
+        />
+        {entry.error && (
+          <SignInError
+            error={entry.error}
+            isExpired={entry.isExpired}
+            onRetry={entry.retryRequest}
+          />
+        )}
+        <Button
+          label={t(entry.isRefused ? 'common:retry' : 'code.submit')}
+          isDisabled={entry.isLocked || entry.code.length < CODE_LENGTH}
+          isLoading={entry.isVerifying}
+          onPress={entry.isRefused ? restartEntry : entry.submitCode}
+        />
+        <View style={styles.links}>
+          <Button variant="text" label={t('code.changeEmail')} onPress={navigation.goBack} />
+          {entry.resendSeconds > 0 && !entry.isLocked ? (
+            <AppText variant="label" color="textSecondary" style={styles.countdown}>
+              {t('code.resendIn', { time: formatCountdown(entry.resendSeconds) })}
+            </AppText>
+          ) : (
+            <Button
+              variant="text"
+              label={t('code.resend')}
+              isDisabled={entry.isLocked}
+              isLoading={entry.isResending}
+              onPress={entry.resendCode}
+            />
+          )}
+        </View>
+      </View>
+    </Screen>
+  );
 }
