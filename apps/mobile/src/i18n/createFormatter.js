@@ -33,7 +33,7 @@ export default function createFormatter({ t, language, units }) {
     return { value, unit, unitName, text: `${value} ${unit}` };
   }
 
-  /** @param {'full' | 'monthDay' | 'weekday' | 'weekdayInitial' | 'time'} style */
+  /** @param {'full' | 'monthDay' | 'monthYear' | 'weekday' | 'weekdayInitial' | 'time'} style */
   function formatDate(date, style = 'full') {
     return format(date, t(`datePatterns.${style}`), { locale: DATE_LOCALES[language] });
   }
