@@ -42,10 +42,12 @@ def estimate_distribution(groups: Iterable[Sequence[Observation]], prior: Prior)
     mean = _compute_mean(observations)
     variance, degrees_of_freedom = _pool_variance(clamped_groups)
     sd = math.sqrt(fmean([variance, prior.sd**2], [degrees_of_freedom, PRIOR_COUNT]))
+    # Shrinkage must not make the mean of widely spread observations look more certain than it is.
+    standard_error = max(sd, math.sqrt(variance)) / math.sqrt(count)
     return Estimate(
         mean=fmean([mean, prior.mean], [count, PRIOR_COUNT]),
         sd=sd,
-        mean_z_score=(mean - prior.mean) * math.sqrt(count) / sd,
+        mean_z_score=(mean - prior.mean) / standard_error,
         sd_z_score=_score_variance_ratio(variance / prior.sd**2, degrees_of_freedom),
     )
 

@@ -20,9 +20,9 @@ from practice.models.round import HOLE_COUNT
 
 MIN_EVIDENCE_PUTT_COUNT = 10
 MIN_BIAS_DEG = 0.5
-# Together the overall test and the three band tests report about 3% of unbiased golfers.
-OVERALL_MIN_Z_SCORE = 2.4
-BAND_MIN_Z_SCORE = 3.0
+OVERALL_MIN_Z_SCORE = 2.5
+# Stricter, because three bands are tested and each has fewer putts.
+BAND_MIN_Z_SCORE = 3.3
 
 
 class FaultCode(models.TextChoices):
