@@ -1,5 +1,8 @@
 """Settings for a deployment. Secrets and service addresses have no defaults."""
 
+import ssl
+
+from botocore.config import Config
 from django.core.exceptions import ImproperlyConfigured
 
 from config.settings.base import *  # noqa: F403
@@ -31,6 +34,10 @@ STORAGES = {
             "secret_key": require_variable("S3_SECRET_ACCESS_KEY"),
             "region_name": require_variable("S3_REGION"),
             "endpoint_url": env.str("S3_ENDPOINT_URL", "") or None,
+            # A chunk is written under its account's lock, so a stalled write must end soon.
+            "client_config": Config(
+                connect_timeout=3, read_timeout=6, retries={"total_max_attempts": 2}
+            ),
         },
     },
 }
@@ -58,6 +65,9 @@ CELERY_BROKER_URL = REDIS_URL
 # A request does not wait for an unreachable broker: the beat schedule repeats every job.
 CELERY_BROKER_TRANSPORT_OPTIONS = {**REDIS_TIMEOUTS, "max_retries": 0}
 CELERY_TASK_PUBLISH_RETRY = False
+if REDIS_URL.startswith("rediss:"):
+    # Unlike redis-py, Celery verifies no certificate by default.
+    CELERY_BROKER_USE_SSL = {"ssl_cert_reqs": ssl.CERT_REQUIRED}
 
 TRUSTED_PROXY_COUNT = int(require_variable("TRUSTED_PROXY_COUNT"))
 REST_FRAMEWORK = {**REST_FRAMEWORK, "NUM_PROXIES": TRUSTED_PROXY_COUNT}
