@@ -1,8 +1,15 @@
 """Creates and drops databases on the PostgreSQL server that DATABASE_URL names."""
 
+from urllib.parse import urlsplit
+
 import psycopg
+from django.conf import settings
 from django.db import connection
 from psycopg import sql
+
+
+def build_database_url(name: str) -> str:
+    return urlsplit(settings.DATABASE_URL)._replace(path=f"/{name}").geturl()
 
 
 def create_database_if_missing(name: str) -> bool:

@@ -9,7 +9,8 @@ SECRET_KEY = env.str("SECRET_KEY", "django-insecure-holeward-development-key")
 ALLOWED_HOSTS = ["*"]
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
-DATABASES = build_databases(env.str("DATABASE_URL", "postgres:///holeward"))
+DATABASE_URL: str = env.str("DATABASE_URL", "postgres:///holeward")
+DATABASES = build_databases(DATABASE_URL)
 
 globals().update(env.email_url("EMAIL_URL", "consolemail://"))
 DEFAULT_FROM_EMAIL = "Holeward <no-reply@holeward.test>"

@@ -10,11 +10,11 @@ SECRET_KEY = "django-insecure-holeward-test-suite-key"  # noqa: S105
 ALLOWED_HOSTS = ["127.0.0.1"]
 INSTALLED_APPS = [*INSTALLED_APPS, "dev"]
 
-DATABASES = build_databases(env.str("DATABASE_URL", "postgres:///holeward"))
+DATABASE_URL: str = env.str("DATABASE_URL", "postgres:///holeward")
+DATABASES = build_databases(DATABASE_URL)
 # The process id lets several checkouts run their tests on one PostgreSQL server.
 DATABASES["default"]["TEST"] = {"NAME": f"test_holeward_{os.getpid()}"}
 
-STORAGES = {"default": {"BACKEND": "django.core.files.storage.InMemoryStorage"}}
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 CELERY_BROKER_URL = "memory://"
 CELERY_TASK_ALWAYS_EAGER = True
