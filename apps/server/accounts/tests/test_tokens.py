@@ -69,3 +69,7 @@ def test_logout_succeeds_for_a_revoked_or_invalid_token(credentials):
     tokens = [credentials.refresh, credentials.refresh, "invalid"]
 
     assert [post_logout(token).status_code for token in tokens] == [204, 204, 204]
+
+
+def test_malformed_authorization_header_is_an_invalid_token():
+    assert get_error(build_client("two words").get("/account")) == (401, "invalid_token")

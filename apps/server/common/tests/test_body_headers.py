@@ -5,7 +5,7 @@ from uuid import UUID
 
 import pytest
 
-from common.tests.clients import get_error
+from common.tests.clients import get_error, get_invalid_fields
 from dev.processes import LOOPBACK_HOST
 
 MEGABYTE = 1024 * 1024
@@ -43,3 +43,11 @@ def test_refuses_a_body_of_undeclared_length(http_client):
     response = http_client.patch("/account", iter([b'{"units": "imperial"}']))
 
     assert get_error(response) == (411, "length_required")
+
+
+def test_refuses_a_malformed_content_type(http_client):
+    headers = {"Content-Type": "application/json; name*=unknown'en'%41"}
+
+    assert get_invalid_fields(http_client.patch("/account", b"{}", headers=headers)) == list(
+        headers
+    )

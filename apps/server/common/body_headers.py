@@ -3,21 +3,24 @@ from collections.abc import Awaitable, Callable
 from typing import Any
 
 from django.conf import settings
+from django.utils.http import parse_header_parameters
 
-from common.errors import ApiError, LengthRequiredError, PayloadTooLargeError
+from common.errors import ApiError, InvalidInputError, LengthRequiredError, PayloadTooLargeError
 
 AsyncCallable = Callable[..., Awaitable[Any]]
 
 
-class BodyLimitMiddleware:
-    """Refuses an oversize body from its headers. Django would spool all of it before routing."""
+class BodyHeadersMiddleware:
+    """Refuses a body from its headers alone. Django would spool all of it before routing."""
 
     def __init__(self, application: AsyncCallable) -> None:
         self.application = application
 
     async def __call__(self, scope: Any, receive: AsyncCallable, send: AsyncCallable) -> None:
+        headers = dict(scope["headers"])
         try:
-            _check_body_size(scope["path"], dict(scope["headers"]))
+            _check_body_size(scope["path"], headers)
+            _check_content_type(headers)
         except ApiError as error:
             await _send_error(send, error)
         else:
@@ -31,6 +34,14 @@ def _check_body_size(path: str, headers: dict[bytes, bytes]) -> None:
     limit = settings.MAX_CHUNK_BYTES if is_chunk else settings.DATA_UPLOAD_MAX_MEMORY_SIZE
     if int(headers.get(b"content-length", 0)) > limit:
         raise PayloadTooLargeError(f"The body exceeds {limit} bytes.", field_name="Content-Length")
+
+
+def _check_content_type(headers: dict[bytes, bytes]) -> None:
+    # Django parses this header outside its exception handling, so a malformed one would get 500.
+    try:
+        parse_header_parameters(headers.get(b"content-type", b"").decode("latin-1"))
+    except ValueError as error:
+        raise InvalidInputError(str(error), field_name="Content-Type") from error
 
 
 async def _send_error(send: AsyncCallable, error: ApiError) -> None:
