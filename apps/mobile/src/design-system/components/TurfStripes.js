@@ -5,13 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { fixedColors } from '../themes';
 
 const styles = StyleSheet.create({
+  // One background under both colours leaves no gap between stripes of fractional height.
+  turf: { ...StyleSheet.absoluteFillObject, backgroundColor: fixedColors.turf800 },
   even: { flex: 1, backgroundColor: fixedColors.turf700 },
-  odd: { flex: 1, backgroundColor: fixedColors.turf800 },
+  odd: { flex: 1 },
 });
 
 function TurfStripes({ stripeCount = 8 }) {
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <View style={styles.turf}>
       {Array.from({ length: stripeCount }, (_, index) => (
         <View key={index} style={index % 2 === 0 ? styles.even : styles.odd} />
       ))}
