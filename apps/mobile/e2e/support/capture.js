@@ -4,6 +4,8 @@ import { expect } from './fixtures';
 import { readRecords } from './records';
 
 const TIME_SCALE = 10;
+// From lifting the ball until the golfer stands at address again.
+const ADDRESS_DURATION_MS = 1500;
 
 /** Calls one of the fake camera's controls, and resolves to its result. */
 export function controlCamera(page, controlName, argument) {
@@ -80,5 +82,6 @@ export async function strikePutt(page, stroke) {
 /** Removes the ball and makes a stroke. Resolves when the failed putt is stored. */
 export async function strikeWithoutBall(page) {
   await controlCamera(page, 'hideBall');
+  await controlCamera(page, 'advanceTime', ADDRESS_DURATION_MS);
   await makeStoredStroke(page);
 }

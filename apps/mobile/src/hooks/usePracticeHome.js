@@ -1,6 +1,5 @@
 import { useCallback } from 'react';
 import { useFocusEffect } from '@react-navigation/native';
-import { startOfDay } from 'date-fns/startOfDay';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../context/RuntimeContext';
 import { selectAnalysedPutts } from '../domain/statistics';
@@ -9,16 +8,15 @@ import {
   closeStaleSessions,
   findResumableSession,
 } from '../services/capture/openSessions';
-import useIsAppActive from './useIsAppActive';
 import useRecordQuery from './useRecordQuery';
 import useStableCallback from './useStableCallback';
 import useToast from './useToast';
+import useToday from './useToday';
 
-async function readPracticeHome(records) {
-  const now = new Date();
+async function readPracticeHome(records, dayStart) {
   const [activity, resumableSession, firstPage] = await Promise.all([
-    records.listActivitySince(startOfDay(now)),
-    findResumableSession(records, now),
+    records.listActivitySince(dayStart),
+    findResumableSession(records, dayStart),
     records.listSessionPage({ limit: 1 }),
   ]);
   const today = activity.find(
@@ -32,9 +30,10 @@ export default function usePracticeHome() {
   const { t } = useTranslation('capture');
   const { records } = useServices();
   const showToast = useToast();
-  const isAppActive = useIsAppActive();
-  const query = useRecordQuery(readPracticeHome);
-  const { reload } = query;
+  const dayStart = useToday();
+  const query = useRecordQuery(
+    useCallback(source => readPracticeHome(source, dayStart), [dayStart]),
+  );
   const reportError = useStableCallback(() =>
     showToast({ tone: 'error', message: t('end.error') }),
   );
@@ -42,11 +41,8 @@ export default function usePracticeHome() {
   // While this screen has the focus, no capture is writing to an open session.
   useFocusEffect(
     useCallback(() => {
-      if (isAppActive) {
-        // The reload covers a day that changed while the app was in the background.
-        closeStaleSessions(records, new Date()).then(reload, reportError);
-      }
-    }, [isAppActive, records, reload, reportError]),
+      closeStaleSessions(records, dayStart).catch(reportError);
+    }, [dayStart, records, reportError]),
   );
 
   return { ...query, endSession: ({ id }) => closeSession(records, id).catch(reportError) };

@@ -26,21 +26,25 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.dense,
     borderRadius: radii.card,
   },
+  // Every state's banner is as tall as that of `armed`, so the camera above keeps its size.
   word: { justifyContent: 'center' },
+  longWord: { fontSize: 52, lineHeight: 64 },
 });
 
 function StatusBanner({ capture }) {
   const { t } = useTranslation('capture');
   const { colors, controlEdge } = useTheme();
   const { formatTargetDistance } = useFormatter();
-  const largestVariant = useIsShortScreen() ? 'hero' : 'display';
+  const variant = useIsShortScreen() ? 'hero' : 'display';
+  const isLongWord = variant === 'display' && capture.status !== 'armed';
   const { background, content } = getStatusColors(capture.status);
   const stateKey = capture.reason ?? capture.status;
   return (
     <View accessible style={[styles.banner, controlEdge, { backgroundColor: colors[background] }]}>
-      <View style={[styles.word, { height: typography[largestVariant].lineHeight }]}>
+      <View style={[styles.word, { height: typography[variant].lineHeight }]}>
         <AppText
-          variant={capture.status === 'armed' ? largestVariant : 'hero'}
+          variant={variant}
+          style={isLongWord ? styles.longWord : undefined}
           color={content}
           align="center"
           numberOfLines={1}

@@ -6,15 +6,21 @@ import ConfirmSheet from '../../design-system/components/ConfirmSheet';
 import useLeaveGuard from '../../hooks/capture/useLeaveGuard';
 import { capturePropType } from './propTypes';
 
+function getMessageKey({ reason, putts }) {
+  if (reason === 'saveFailed') {
+    return 'end.unsavedMessage';
+  }
+  return putts.length > 0 ? 'end.message' : 'end.emptyMessage';
+}
+
 function EndSessionSheet({ capture, onEndSession }) {
   const { t } = useTranslation('capture');
-  const hasPutts = capture.putts.length > 0;
   const { isConfirming, cancelLeave } = useLeaveGuard(capture.hasStarted);
   return (
     <ConfirmSheet
       isOpen={isConfirming}
       title={t('end.title')}
-      message={t(hasPutts ? 'end.message' : 'end.emptyMessage')}
+      message={t(getMessageKey(capture))}
       confirmLabel={t('end.action')}
       cancelLabel={t('end.cancel')}
       onCancel={cancelLeave}

@@ -15,13 +15,13 @@ import StepNumber from './StepNumber';
 const STEP_KEYS = ['place', 'aim', 'putt'];
 
 const styles = StyleSheet.create({
-  picture: { aspectRatio: 358 / 190 },
+  picture: { aspectRatio: 358 / 184 },
   // Centred on the dimension line that the illustration draws from the phone to the ball.
   rangeAnchor: {
     position: 'absolute',
     left: 0,
     width: '78%',
-    top: '77%',
+    top: '79%',
     bottom: 0,
     alignItems: 'center',
     justifyContent: 'center',
@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
   },
   content: { paddingHorizontal: spacing.md, paddingTop: spacing.dense, paddingBottom: spacing.xs },
   title: { fontSize: 22 },
-  message: { marginBottom: spacing.sm },
+  message: { marginBottom: spacing.xs },
 });
 
 function GettingStartedCard({ hasSteps }) {

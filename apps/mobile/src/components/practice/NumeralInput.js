@@ -10,9 +10,9 @@ import { createNumeralStyle } from '../../design-system/typography';
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
-  // The font's own line height keeps the input and its hidden copy on one baseline.
+  // iOS misaligns the text of an input that has a line height.
   numeral: { ...createNumeralStyle(52), lineHeight: undefined },
-  hidden: { opacity: 0 },
+  hidden: { opacity: 0, lineHeight: 62 },
   input: { ...StyleSheet.absoluteFillObject, padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
 });
 

@@ -2,16 +2,15 @@
 
 import { StyleSheet } from 'react-native';
 import Card from '../../design-system/components/Card';
-import { spacing } from '../../design-system/spacing';
 import TargetDistanceControl from './TargetDistanceControl';
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: spacing.xs },
+  card: { paddingBottom: 0 },
 });
 
 export default function TargetDistanceCard(controlProps) {
   return (
-    <Card style={styles.card}>
+    <Card padding="dense" style={styles.card}>
       <TargetDistanceControl {...controlProps} />
     </Card>
   );

@@ -9,6 +9,7 @@
  * @property {boolean} hasStarted Start has been pressed at least once.
  * @property {boolean} isSuspended The app is in the background, covered, or held by its screen.
  * @property {boolean} isBallReady The tracker has a resting ball.
+ * @property {boolean} wasArmedAtImpact False when the ball moved while a putt was still shown.
  * @property {boolean} hasPhoneMoved The line must be confirmed before the next putt.
  * @property {boolean} hasCameraError
  * @property {number | null} noBallSinceMs On the clock of the frames.
@@ -28,6 +29,7 @@ export const INITIAL_CAPTURE_STATE = {
   hasStarted: false,
   isSuspended: false,
   isBallReady: false,
+  wasArmedAtImpact: false,
   hasPhoneMoved: false,
   hasCameraError: false,
   noBallSinceMs: null,
@@ -56,7 +58,7 @@ function prepareNextPutt(state) {
 const FLAG_UPDATES = {
   armed: state => ({ isBallReady: isTracking(state) }),
   ballLost: () => ({ isBallReady: false }),
-  impact: () => ({ isBallReady: false }),
+  impact: state => ({ isBallReady: false, wasArmedAtImpact: state.status === 'armed' }),
   phoneMoved: state => ({ hasPhoneMoved: state.hasPhoneMoved || state.reason !== 'setup' }),
   cameraFailed: () => ({ hasCameraError: true }),
   suspended: () => ({ isSuspended: true, isBallReady: false }),

@@ -19,24 +19,18 @@ export function isTracking({ reason, isSuspended, hasPhoneMoved, hasCameraError 
 }
 
 /**
- * Returns what a golfer who cannot see the screen is told about a transition, or null.
- * @returns {'ready' | 'result' | 'puttFailed' | 'saveFailed' | 'timedOut' | 'phoneMoved'
- *   | 'cameraFailed' | null}
+ * Returns what a golfer who cannot see the screen is told about a transition.
+ * @returns {('result' | 'puttFailed' | 'saveFailed' | 'timedOut' | 'phoneMoved' | 'cameraFailed'
+ *   | 'ready')[]}
  */
-export function selectVoiceCue(previous, next) {
-  if (next.status === 'result' && previous.status === 'analysing') {
-    return 'result';
-  }
-  if (next.reason !== previous.reason && SPOKEN_REASONS.includes(next.reason)) {
-    return next.reason;
-  }
-  if (next.hasCameraError && !previous.hasCameraError) {
-    return 'cameraFailed';
-  }
-  if (next.hasPhoneMoved && !previous.hasPhoneMoved) {
-    return 'phoneMoved';
-  }
+export function listVoiceCues(previous, next) {
   // A false impact returns to `armed` with the golfer still over the ball, so it stays silent.
-  const wasArmed = previous.status === 'armed' || isMeasuring(previous);
-  return next.status === 'armed' && !wasArmed ? 'ready' : null;
+  const wasArmed = isMeasuring(previous) ? previous.wasArmedAtImpact : previous.status === 'armed';
+  return [
+    next.status === 'result' && previous.status === 'analysing' && 'result',
+    next.reason !== previous.reason && SPOKEN_REASONS.includes(next.reason) && next.reason,
+    next.hasPhoneMoved && !previous.hasPhoneMoved && 'phoneMoved',
+    next.hasCameraError && !previous.hasCameraError && 'cameraFailed',
+    next.status === 'armed' && !wasArmed && 'ready',
+  ].filter(Boolean);
 }

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { resolveStimp } from '../../domain/calibration';
-import { selectVoiceCue } from '../../domain/capture/captureSelectors';
+import { listVoiceCues } from '../../domain/capture/captureSelectors';
 import { formatSpokenResult } from '../../i18n/speechText';
 import useFormatter from '../useFormatter';
 import useSettings from '../useSettings';
@@ -26,14 +26,14 @@ export default function useCaptureVoice(machine, { putts, getResultSpeech, ready
   }
 
   const speakCue = useStableCallback(cue => {
-    const text = cue && getCueText(cue);
+    const text = getCueText(cue);
     if (text) {
       speakText(text);
     }
   });
 
   useEffect(() => {
-    speakCue(selectVoiceCue(previousRef.current, machine));
+    listVoiceCues(previousRef.current, machine).forEach(cue => speakCue(cue));
     previousRef.current = machine;
   }, [machine, speakCue]);
 

@@ -1,11 +1,13 @@
 import { resolveStimp } from '../../domain/calibration';
 import buildPuttFields from '../../domain/capture/puttFields';
 import chooseTip from '../../domain/tips';
+import useCoachingFaults from '../useCoachingFaults';
 import useSettings from '../useSettings';
 
 /** Returns the function that turns a tracker outcome into a putt's fields, with stimp and tip. */
 export default function usePuttBuilder({ sessionFields, targetDistanceM, stimpFt, putts }) {
   const settings = useSettings();
+  const faults = useCoachingFaults();
 
   return function buildPutt(outcome, { clip, geometry }) {
     const { captureFps } = outcome.measurement ?? outcome;
@@ -20,6 +22,7 @@ export default function usePuttBuilder({ sessionFields, targetDistanceM, stimpFt
       tempoRatio: settings.tempoRatio,
       isCalibrated: surface.isCalibrated,
       isPaceVaried: sessionFields.drillType === 'ladder',
+      faultCodes: faults.map(fault => fault.code),
     });
     return { ...putt, tip };
   };
