@@ -5,6 +5,15 @@ import clamp from './clamp';
 /** The room kept around the ball at address for the putter, as a fraction of the view. */
 const ADDRESS_MARGIN = 0.3;
 const LABEL_GAP = 28;
+const MAX_LABEL_DISTANCE = 120;
+
+function computeDistance(start, end) {
+  return Math.hypot(end.x - start.x, end.y - start.y);
+}
+
+function interpolatePoint(start, end, fraction) {
+  return { x: start.x + fraction * (end.x - start.x), y: start.y + fraction * (end.y - start.y) };
+}
 
 /** Centres the target on one axis, as far as the address margin and the picture's edges allow. */
 function computePictureOffset(addressFraction, targetFraction, pictureLength, viewLength) {
@@ -37,7 +46,7 @@ export function projectBallPath(ballPath, pictureBox) {
   ballPath.forEach(position => {
     const { x, y } = mapClipToView(position, pictureBox);
     const previous = points.at(-1);
-    const length = previous ? previous.length + Math.hypot(x - previous.x, y - previous.y) : 0;
+    const length = previous ? previous.length + computeDistance(previous, { x, y }) : 0;
     const radius = position.radius * pictureBox.width;
     points.push({ x, y, radius, length, timeMs: position.timeMs });
   });
@@ -45,12 +54,26 @@ export function projectBallPath(ballPath, pictureBox) {
 }
 
 /**
- * Returns the `{left, top}` of a label beside the middle of the segment from `start` to `end`:
+ * Returns the end of the start line: the tracked path, continued straight to the target line's
+ * length. A straight line on the ground is straight in the picture too.
+ */
+export function extrapolatePath(ballPoints, [lineStart, lineEnd]) {
+  const first = ballPoints[0];
+  const last = ballPoints.at(-1);
+  const pathLength = computeDistance(first, last);
+  const scale = pathLength > 0 ? Math.max(computeDistance(lineStart, lineEnd) / pathLength, 1) : 1;
+  return interpolatePoint(first, last, scale);
+}
+
+/**
+ * Returns the `{left, top}` of a label beside the segment from `start` to `end`:
  * right of a steep segment and below a shallow one, or opposite when `area` has no room there.
  */
 export function positionLabel([start, end], { width, height }, area) {
-  const x = clamp((start.x + end.x) / 2, area.left, area.right);
-  const y = clamp((start.y + end.y) / 2, area.top, area.bottom);
+  const fraction = Math.min(MAX_LABEL_DISTANCE / computeDistance(start, end), 0.5);
+  const anchor = interpolatePoint(start, end, fraction);
+  const x = clamp(anchor.x, area.left, area.right);
+  const y = clamp(anchor.y, area.top, area.bottom);
   const position = { left: x - width / 2, top: y - height / 2 };
   if (Math.abs(end.y - start.y) >= Math.abs(end.x - start.x)) {
     position.left = x + LABEL_GAP + width <= area.right ? x + LABEL_GAP : x - LABEL_GAP - width;

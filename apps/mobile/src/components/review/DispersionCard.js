@@ -13,6 +13,8 @@ import { puttsPropType, summaryPropType } from './propTypes';
 import SessionFigure from './SessionFigure';
 import TendencyLabel from './TendencyLabel';
 
+const MIN_FOUR_COLUMN_WIDTH = 370;
+
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: spacing.md, paddingVertical: spacing.dense },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
@@ -38,7 +40,8 @@ const styles = StyleSheet.create({
 
 function DispersionCard({ putts, summary }) {
   const { t } = useTranslation('session');
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns = width / fontScale < MIN_FOUR_COLUMN_WIDTH;
   const metrics = useSessionMetrics(summary);
   return (
     <Card padding="none">
@@ -63,7 +66,7 @@ function DispersionCard({ putts, summary }) {
             name={name}
             figure={metric}
             caption={metric.spread}
-            style={fontScale > 1 ? styles.halfWidth : undefined}
+            style={hasTwoColumns ? styles.halfWidth : undefined}
           />
         ))}
       </View>

@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  title: { marginLeft: 'auto' },
+  title: { marginRight: 'auto' },
 });
 
 function ReplayHeader({ putt }) {

@@ -1,4 +1,4 @@
-/** The putt's start angle and speed, inside `area`: beside its path, or else in a corner. */
+/** The putt's start angle and speed, inside `area`: beside `startLine`, or else in a corner. */
 
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
@@ -25,17 +25,17 @@ const useStyles = createThemedStyles(({ colors, controlEdge }) => ({
   },
 }));
 
-function computePosition(ballPoints, size, area) {
-  return ballPoints
-    ? positionLabel([ballPoints[0], ballPoints.at(-1)], size, area)
+function computePosition(startLine, size, area) {
+  return startLine
+    ? positionLabel(startLine, size, area)
     : { left: area.right - size.width, top: area.bottom - size.height };
 }
 
-function ReplayMetrics({ putt, ballPoints = null, area }) {
+function ReplayMetrics({ putt, startLine = null, area }) {
   const styles = useStyles();
   const { formatAngle, formatSpeed } = useFormatter();
   const { size, onLayout } = useLayoutSize();
-  const position = size && computePosition(ballPoints, size, area);
+  const position = size && computePosition(startLine, size, area);
   const side = getMissSide(putt.offlineCm);
   const angle = formatAngle(putt.startAngleDeg);
   return (
@@ -58,7 +58,7 @@ function ReplayMetrics({ putt, ballPoints = null, area }) {
 
 ReplayMetrics.propTypes = {
   putt: puttPropType.isRequired,
-  ballPoints: pointsPropType,
+  startLine: pointsPropType,
   area: PropTypes.objectOf(PropTypes.number).isRequired,
 };
 

@@ -1,6 +1,6 @@
 /**
- * The target line and the ball's path over a clip. The whole path is dotted, and a solid trace
- * follows the ball along it; without `playback` the trace is complete.
+ * The target line and the ball's path over a clip. The start line is dotted, and a solid trace
+ * follows the ball along its tracked part; without `playback` the trace is complete.
  */
 
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { Extrapolation, interpolate, useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { fixedColors } from '../../design-system/themes';
+import { extrapolatePath } from '../../domain/replayGeometry';
 import { getFrameTimeMs } from '../../domain/replayTimeline';
 import { playbackPropType, pointsPropType } from './propTypes';
 
@@ -34,7 +35,6 @@ function AnimatedTrace({ points, playback }) {
   });
   return (
     <AnimatedPath
-      testID="replay-trace"
       d={buildPath(points)}
       strokeDasharray={[totalLength, 2 * totalLength]}
       animatedProps={animatedProps}
@@ -52,27 +52,22 @@ function ReplayOverlay({ ballPoints, targetPoints, playback = undefined }) {
   const { t } = useTranslation('replay');
   const [address] = ballPoints;
   const targetLineProps = { d: buildPath(targetPoints), strokeDasharray: '7 8' };
-  const ballPathProps = { d: buildPath(ballPoints), strokeDasharray: '0.1 8' };
+  const startLinePoints = [...ballPoints, extrapolatePath(ballPoints, targetPoints)];
+  const ballPathProps = { d: buildPath(startLinePoints), strokeDasharray: '0.1 8' };
   return (
     <View accessible role="img" aria-label={t('overlay')} style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%">
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">
           <Path {...targetLineProps} {...OUTLINE_PROPS} strokeWidth={4} />
-          <Path
-            testID="replay-target-line"
-            {...targetLineProps}
-            stroke={fixedColors.onOverlay}
-            strokeWidth={2}
-          />
+          <Path {...targetLineProps} stroke={fixedColors.onOverlay} strokeWidth={2} />
           <Path {...ballPathProps} {...OUTLINE_PROPS} strokeWidth={5} />
           <Path testID="replay-ball-path" {...ballPathProps} {...TRACE_PROPS} strokeWidth={3} />
           {playback ? (
             <AnimatedTrace points={ballPoints} playback={playback} />
           ) : (
-            <Path d={ballPathProps.d} {...TRACE_PROPS} />
+            <Path d={buildPath(ballPoints)} {...TRACE_PROPS} />
           )}
           <Circle
-            testID="replay-address"
             cx={address.x}
             cy={address.y}
             r={address.radius + 2}

@@ -11,7 +11,12 @@ import Illustration from '../../design-system/components/Illustration';
 import TurfStripes from '../../design-system/components/TurfStripes';
 import createThemedStyles from '../../design-system/createThemedStyles';
 import { radii, spacing } from '../../design-system/spacing';
-import { computePictureBox, mapClipToView, projectBallPath } from '../../domain/replayGeometry';
+import {
+  computePictureBox,
+  extrapolatePath,
+  mapClipToView,
+  projectBallPath,
+} from '../../domain/replayGeometry';
 import useLayoutSize from '../../hooks/useLayoutSize';
 import { playbackPropType, puttPropType } from './propTypes';
 import ReplayHeader, { REPLAY_HEADER_HEIGHT } from './ReplayHeader';
@@ -43,6 +48,8 @@ function ReplayStage({ putt, video = undefined, playback = undefined, children }
   const pictureBox = replay && size && computePictureBox(replay, size);
   const hasPath = replay?.ballPath.length > 1;
   const ballPoints = hasPath && size ? projectBallPath(replay.ballPath, pictureBox) : null;
+  const targetPoints =
+    ballPoints && replay.targetLine.map(point => mapClipToView(point, pictureBox));
 
   return (
     <>
@@ -59,14 +66,14 @@ function ReplayStage({ putt, video = undefined, playback = undefined, children }
           {ballPoints && (
             <ReplayOverlay
               ballPoints={ballPoints}
-              targetPoints={replay.targetLine.map(point => mapClipToView(point, pictureBox))}
+              targetPoints={targetPoints}
               playback={playback}
             />
           )}
           {size && putt.status === 'analysed' && (
             <ReplayMetrics
               putt={putt}
-              ballPoints={ballPoints}
+              startLine={ballPoints && [ballPoints[0], extrapolatePath(ballPoints, targetPoints)]}
               area={{
                 left: spacing.md,
                 right: size.width - spacing.md,

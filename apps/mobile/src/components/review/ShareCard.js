@@ -18,7 +18,7 @@ export const SHARE_PICTURE_SIZE = { width: 360, height: 216 };
 
 const CARD_SIZE = { width: 360, height: 450 };
 const CARD_MARGIN = 20;
-const MAX_LARGE_TITLE_LENGTH = 19;
+const MAX_LARGE_TITLE_LENGTH = 20;
 
 const styles = StyleSheet.create({
   offScreen: { position: 'absolute', top: 0, left: -4 * CARD_SIZE.width, pointerEvents: 'none' },
@@ -67,7 +67,10 @@ function ShareCard({ date, title, subtitle, statistics, children, ref }) {
                 {formatDate(date)}
               </CardText>
             </View>
-            <CardText variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'title2' : 'title1'}>
+            <CardText
+              adjustsFontSizeToFit
+              variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'title2' : 'title1'}
+            >
               {title}
             </CardText>
             <CardText variant="label" color="onOverlayMuted">
