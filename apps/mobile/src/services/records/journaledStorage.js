@@ -16,16 +16,8 @@ const CORRUPT_JOURNAL_CHANGES = [[REPAIR_MARKER_KEY, 'true']];
 export default function createJournaledStorage(keyValueStorage) {
   let unappliedChanges = null;
 
-  async function loadJournal() {
-    if (!unappliedChanges) {
-      const json = (await keyValueStorage.getItem(JOURNAL_KEY)) ?? '[]';
-      unappliedChanges = new Map(parseJson(json, journalSchema) ?? CORRUPT_JOURNAL_CHANGES);
-    }
-    return unappliedChanges;
-  }
-
   async function applyJournal() {
-    const changes = [...(await loadJournal())];
+    const changes = [...unappliedChanges];
     const writtenPairs = changes.filter(([, value]) => value !== null);
     const removedKeys = changes.filter(([, value]) => value === null).map(([key]) => key);
     // AsyncStorage refuses an empty array.
@@ -39,6 +31,18 @@ export default function createJournaledStorage(keyValueStorage) {
       await keyValueStorage.removeItem(JOURNAL_KEY);
       unappliedChanges.clear();
     }
+  }
+
+  // A journaled commit is already durable: reads see it, and the next commit applies it.
+  const tryApplyJournal = () => applyJournal().catch(() => {});
+
+  async function loadJournal() {
+    if (!unappliedChanges) {
+      const json = (await keyValueStorage.getItem(JOURNAL_KEY)) ?? '[]';
+      unappliedChanges = new Map(parseJson(json, journalSchema) ?? CORRUPT_JOURNAL_CHANGES);
+      await tryApplyJournal();
+    }
+    return unappliedChanges;
   }
 
   return {
@@ -57,11 +61,11 @@ export default function createJournaledStorage(keyValueStorage) {
 
     /** @param {[string, string | null][]} changes Key-value pairs; null removes the key. */
     async commitChanges(changes) {
+      await loadJournal();
       await applyJournal();
       await keyValueStorage.setItem(JOURNAL_KEY, JSON.stringify(changes));
       unappliedChanges = new Map(changes);
-      // The commit is already durable: reads see the journal, and the next commit applies it.
-      await applyJournal().catch(() => {});
+      await tryApplyJournal();
     },
   };
 }
