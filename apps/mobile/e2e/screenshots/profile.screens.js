@@ -11,6 +11,7 @@ const test = base.extend({
       await page.getByTestId(testId).click();
       await saveScreenshot(name);
       await getButton(page, t('close')).click();
+      await expect(getButton(page, t('close'))).toBeHidden();
     }),
 });
 
