@@ -1,7 +1,10 @@
 /** The indexes, and the rules that derive their entries from a record alone. */
 
 // The root lists years, a year lists UTC days, and a day lists entries.
-const defineDailyIndex = name => ({ name, prefixLengths: [0, 'YYYY'.length, 'YYYY-MM-DD'.length] });
+const DATE_PREFIX_LENGTHS = [0, 'YYYY'.length, 'YYYY-MM-DD'.length];
+const SCORE_PREFIX_LENGTH = 11;
+
+const defineDailyIndex = name => ({ name, prefixLengths: DATE_PREFIX_LENGTHS });
 const defineFlatIndex = name => ({ name, prefixLengths: [0] });
 
 export const UPLOAD_ORDER = ['session', 'putt', 'round', 'tombstone'];
@@ -17,6 +20,13 @@ export const getChildIndex = (type, sessionId) => defineFlatIndex(`children/${ty
 /** @param {string} uploadType A record type, or `clip`. */
 export const getPendingIndex = uploadType => defineDailyIndex(`pending/${uploadType}`);
 export const getRejectedIndex = uploadType => defineDailyIndex(`rejected/${uploadType}`);
+
+/** Sorted by score before time: the root lists scores, and each score is a daily index. */
+export const getDrillScoreIndex = drillType => ({
+  name: `drillScores/${drillType}`,
+  prefixLengths: [0, ...DATE_PREFIX_LENGTHS.map(length => SCORE_PREFIX_LENGTH + length)],
+  getEntryPrefix: session => `${session.drillScore}_`.padStart(SCORE_PREFIX_LENGTH, '0'),
+});
 
 // The clips of rejected putts, which the server would not accept.
 const BLOCKED_CLIPS_INDEX = defineDailyIndex('blockedClips');
@@ -42,6 +52,7 @@ const INDEX_RULES = {
   session: session => [
     SESSIONS_INDEX,
     !session.endedAt && !session.isFromOtherDevice && OPEN_SESSIONS_INDEX,
+    session.drillScore > 0 && getDrillScoreIndex(session.drillType),
   ],
   putt: putt => [
     PUTTS_INDEX,
@@ -63,7 +74,7 @@ export function listIndexEntries(type, record) {
   const entry = `${getRecordDate(record).toISOString()}/${record.id}`;
   return [...INDEX_RULES[type](record), !record.synced && getUploadIndex(type, record.syncError)]
     .filter(Boolean)
-    .map(index => ({ index, entry }));
+    .map(index => ({ index, entry: (index.getEntryPrefix?.(record) ?? '') + entry }));
 }
 
 export function getEntryId(entry) {

@@ -2,6 +2,7 @@
 
 import {
   getChildIndex,
+  getDrillScoreIndex,
   OPEN_ROUNDS_INDEX,
   OPEN_SESSIONS_INDEX,
   PUTTS_INDEX,
@@ -27,6 +28,11 @@ export async function findRoundInProgress(partition) {
 
 export function listOpenSessions(partition) {
   return partition.listNewestRecords('session', OPEN_SESSIONS_INDEX, Infinity);
+}
+
+/** Resolves to sessions with a positive score, highest first, and newest first among equals. */
+export function listBestDrillSessions(partition, drillType, limit) {
+  return partition.listNewestRecords('session', getDrillScoreIndex(drillType), limit);
 }
 
 export async function listSessionPage(partition, { cursor, limit = DEFAULT_PAGE_SIZE } = {}) {

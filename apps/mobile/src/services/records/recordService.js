@@ -66,6 +66,7 @@ export default function createRecordService({ database, files, getOwnerId }) {
     findRoundInProgress: createReader(queries.findRoundInProgress),
     listPutts: createReader(queries.listPutts),
     listOpenSessions: createReader(queries.listOpenSessions),
+    listBestDrillSessions: createReader(queries.listBestDrillSessions),
     listSessionPage: createReader(queries.listSessionPage),
     listActivitySince: createReader(queries.listActivitySince),
     summarizeUploads: createReader(summarizeUploads),
