@@ -17,7 +17,7 @@ import { ARMED_EVENT, BALL, buildMeasuredEvent, toEvent } from './trackerEvents'
 
 const CAMERA_LAYOUT = { width: 360, height: 640 };
 const SAVE_DURATION_MS = 600;
-const ROUTE_NAMES = ['Tabs', 'Capture', 'Replay', 'SessionSummary'];
+const ROUTE_NAMES = ['Tabs', 'Capture', 'Drill', 'Replay', 'SessionSummary'];
 
 const Stack = createNativeStackNavigator();
 const navigationRef = createNavigationContainerRef();
@@ -67,9 +67,13 @@ async function renderStack(
   return services;
 }
 
-/** Resolves to the fake services. `options` is `{settings?, records?, camera?}`. */
-export function openPractice(options = {}) {
-  return renderStack(['Tabs'], { Tabs: PracticeHomeScreen, Capture: CaptureScreen }, options);
+/** Resolves to the fake services. `options` is `{settings?, records?, camera?, components?}`. */
+export function openPractice({ components, ...options } = {}) {
+  return renderStack(
+    ['Tabs'],
+    { Tabs: PracticeHomeScreen, Capture: CaptureScreen, ...components },
+    options,
+  );
 }
 
 /** Like `openPractice`, but starts on the Capture screen. */

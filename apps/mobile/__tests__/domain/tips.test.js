@@ -23,8 +23,8 @@ describe('chooseTip', () => {
     ['pushPattern', 'a push by a known pusher', [RIGHT_MISS], { faultCodes: ['bias_right'] }],
     ['push', 'a push by a known puller', [RIGHT_MISS], { faultCodes: ['bias_left'] }],
     ['bothSides', 'a miss after one on the other side', [{ startAngleDeg: -2 }, RIGHT_MISS], {}],
-    ['short', 'a slow putt on a calibrated surface', [{ speedMps: 1.5 }], { isCalibrated: true }],
-    ['long', 'a fast putt on a calibrated surface', [{ speedMps: 2.5 }], { isCalibrated: true }],
+    ['short', 'a slow putt on a calibrated surface', [{ speedMps: 1.5, isCalibrated: true }], {}],
+    ['long', 'a fast putt on a calibrated surface', [{ speedMps: 2.5, isCalibrated: true }], {}],
     ['onLine', 'a slow putt on an uncalibrated surface', [{ speedMps: 1.5 }], {}],
     ['faster', 'an uneven speed', [{}, {}, { speedMps: 2.3 }], {}],
     [
@@ -57,9 +57,9 @@ describe('chooseTip', () => {
       speedMps: fc.constantFrom(1.6, 2, 2.4),
       startAngleDeg: fc.constantFrom(-2, 0, 2),
       backstrokeMs: fc.constantFrom(null, 350, 600, 900),
+      isCalibrated: fc.boolean(),
     });
     const golfer = fc.record({
-      isCalibrated: fc.boolean(),
       faultCodes: fc.shuffledSubarray(['bias_left', 'bias_right', 'speed_spread', 'tempo_spread']),
     });
 

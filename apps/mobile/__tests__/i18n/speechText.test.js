@@ -15,6 +15,6 @@ it.each([
     const { t } = createI18n(language);
     const formatter = createFormatter({ t, language, units });
 
-    expect(formatSpokenResult(t, formatter, PUTT, { isCalibrated })).toBe(expectedText);
+    expect(formatSpokenResult(t, formatter, { ...PUTT, isCalibrated })).toBe(expectedText);
   },
 );

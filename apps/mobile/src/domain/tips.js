@@ -85,14 +85,13 @@ function findTempoCandidate({ backstrokeMs, forwardMs }, tempoRatio) {
  * @param {object} golfer
  * @param {'right' | 'left'} golfer.handedness
  * @param {'2:1' | '3:1'} golfer.tempoRatio
- * @param {boolean} golfer.isCalibrated
  * @param {boolean} [golfer.isPaceVaried] The golfer changes the pace on purpose.
  * @param {string[]} [golfer.faultCodes] Fault codes of GET /coaching, costliest first.
  */
 export default function chooseTip(putt, earlierPutts, golfer) {
-  const { handedness, tempoRatio, isCalibrated, isPaceVaried = false, faultCodes = [] } = golfer;
+  const { handedness, tempoRatio, isPaceVaried = false, faultCodes = [] } = golfer;
   const recentPutts = selectAnalysedPutts(earlierPutts).slice(-RECENT_PUTT_COUNT);
-  const findPaceCandidate = isCalibrated ? findDistanceCandidate : findSpeedCandidate;
+  const findPaceCandidate = putt.isCalibrated ? findDistanceCandidate : findSpeedCandidate;
   const candidates = [
     ...listLineCandidates(putt, recentPutts, { handedness, faultCodes }),
     !isPaceVaried && findPaceCandidate(putt, recentPutts),

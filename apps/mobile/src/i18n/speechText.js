@@ -14,8 +14,8 @@ export function formatSpokenOffline(t, formatter, offlineCm) {
 }
 
 /** The distance is reliable only on a calibrated surface, so elsewhere the speed is spoken. */
-export function formatSpokenResult(t, formatter, putt, { isCalibrated }) {
-  const pace = isCalibrated
+export function formatSpokenResult(t, formatter, putt) {
+  const pace = putt.isCalibrated
     ? formatter.formatTargetDistance(putt.distanceM)
     : formatter.formatSpeed(putt.speedMps);
   return t('voice:result', {

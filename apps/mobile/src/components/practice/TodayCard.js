@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     justifyContent: 'space-between',
   },
-  plot: { flex: 1, marginRight: spacing.sm },
+  plot: { flex: 1, marginRight: spacing.dense },
   means: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.dense,

@@ -19,10 +19,11 @@ const roundDuration = durationMs => (durationMs === null ? null : Math.round(dur
 
 /**
  * @param {object} outcome A `puttMeasured` or `puttFailed` event.
- * @param {{targetDistanceM: number, stimpFt: number, clip: object | null, geometry: object}} context
+ * @param {{targetDistanceM: number, stimpFt: number, isCalibrated: boolean, clip: object | null,
+ *   geometry: object}} context
  */
-export default function buildPuttFields(outcome, { targetDistanceM, stimpFt, clip, geometry }) {
-  const commonFields = { targetDistanceM, stimpFt, tip: null, clipRemoteKey: null };
+export default function buildPuttFields(outcome, { clip, geometry, ...conditions }) {
+  const commonFields = { ...conditions, tip: null, clipRemoteKey: null };
   if (outcome.type === 'puttFailed') {
     return { ...commonFields, ...FAILED_FIELDS, captureFps: outcome.captureFps };
   }

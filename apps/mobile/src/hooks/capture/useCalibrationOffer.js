@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { resolveStimp } from '../../domain/calibration';
 import useSettings from '../useSettings';
 
 /**
@@ -16,8 +15,7 @@ export default function useCalibrationOffer({ isRequested }) {
 
   return {
     isOfferedFor(putt) {
-      const isRateMissing =
-        settings.surfaceName !== null && !resolveStimp(settings, putt.captureFps).isCalibrated;
+      const isRateMissing = settings.surfaceName !== null && !putt.isCalibrated;
       return !isClosed && (isDue || isRateMissing);
     },
 

@@ -1,10 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { resolveStimp } from '../../domain/calibration';
 import { listVoiceCues } from '../../domain/capture/captureSelectors';
 import { formatSpokenResult } from '../../i18n/speechText';
 import useFormatter from '../useFormatter';
-import useSettings from '../useSettings';
 import useStableCallback from '../useStableCallback';
 import useSpeech from './useSpeech';
 
@@ -12,14 +10,13 @@ import useSpeech from './useSpeech';
 export default function useCaptureVoice(machine, { putts, getResultSpeech, readySpeech }) {
   const { t } = useTranslation('voice');
   const formatter = useFormatter();
-  const settings = useSettings();
   const { speakText, isSpeaking } = useSpeech();
   const previousRef = useRef(machine);
 
   function getCueText(cue) {
     if (cue === 'result') {
       const { putt } = machine;
-      const text = formatSpokenResult(t, formatter, putt, resolveStimp(settings, putt.captureFps));
+      const text = formatSpokenResult(t, formatter, putt);
       return getResultSpeech ? getResultSpeech(putt, putts, text) : text;
     }
     return cue === 'ready' && readySpeech ? readySpeech : t(cue);

@@ -11,16 +11,14 @@ export default function usePuttBuilder({ sessionFields, targetDistanceM, stimpFt
 
   return function buildPutt(outcome, { clip, geometry }) {
     const { captureFps } = outcome.measurement ?? outcome;
-    const surface = resolveStimp(settings, captureFps);
-    const context = { targetDistanceM, stimpFt: stimpFt ?? surface.stimpFt, clip, geometry };
-    const putt = buildPuttFields(outcome, context);
+    const surface = stimpFt ? { stimpFt, isCalibrated: false } : resolveStimp(settings, captureFps);
+    const putt = buildPuttFields(outcome, { ...surface, targetDistanceM, clip, geometry });
     if (putt.status === 'failed' || sessionFields.kind === 'green') {
       return putt;
     }
     const tip = chooseTip(putt, putts, {
       handedness: settings.handedness,
       tempoRatio: settings.tempoRatio,
-      isCalibrated: surface.isCalibrated,
       isPaceVaried: sessionFields.drillType === 'ladder',
       faultCodes: faults.map(fault => fault.code),
     });

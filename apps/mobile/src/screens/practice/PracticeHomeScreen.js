@@ -2,6 +2,7 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import DrillsSection from '../../components/drills/DrillsSection';
 import GettingStartedCard from '../../components/practice/GettingStartedCard';
 import OpenSessionCard from '../../components/practice/OpenSessionCard';
 import StimpControl from '../../components/practice/StimpControl';
@@ -74,6 +75,7 @@ export default function PracticeHomeScreen() {
         distanceM={targetDistanceM}
         onChange={distanceM => updateSettings({ targetDistanceM: distanceM })}
       />
+      <DrillsSection />
       <AdSlot />
     </Screen>
   );

@@ -1,7 +1,9 @@
 /** Ends camera sessions, including those that a killed app left open. */
 
+import evaluateDrill from '../../domain/drills/evaluateDrill';
+
 /**
- * Stores `changes` on the session, which by default end it at its last putt.
+ * Ends the session at its last putt and scores its drill, unless `changes` overrides either.
  * @returns {Promise<object | null>} null when the session had no putts and was discarded.
  */
 export async function closeSession(records, sessionId, changes = {}) {
@@ -11,7 +13,9 @@ export async function closeSession(records, sessionId, changes = {}) {
     return null;
   }
   const endedAt = putts[putts.length - 1].createdAt;
-  return records.updateSession(sessionId, { endedAt, ...changes });
+  const drillType = (await records.getSession(sessionId))?.drillType;
+  const drillScore = drillType ? evaluateDrill(drillType, putts).score : null;
+  return records.updateSession(sessionId, { endedAt, drillScore, ...changes });
 }
 
 // A virtual-green session stays open with its round, which can be resumed on any day.
