@@ -32,14 +32,16 @@ export default function useReplayPlayback(putt) {
   }
 
   function seekToFrame(index) {
-    const clampedIndex = clamp(index, 0, timeline.frameCount - 1);
-    frameIndex.set(clampedIndex);
-    videoRef.current?.seekTo(getFrameTimeMs(timeline, clampedIndex));
+    frameIndex.set(index);
+    videoRef.current?.seekTo(getFrameTimeMs(timeline, index));
   }
 
   function pauseAtFrame(index) {
-    changePlayState(false);
-    seekToFrame(index);
+    const clampedIndex = clamp(index, 0, timeline.frameCount - 1);
+    if (isPlayingRef.current || clampedIndex !== frameIndex.get()) {
+      changePlayState(false);
+      seekToFrame(clampedIndex);
+    }
   }
 
   function startPlayback(clip) {
