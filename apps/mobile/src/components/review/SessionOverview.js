@@ -6,6 +6,7 @@ import Card from '../../design-system/components/Card';
 import EmptyState from '../../design-system/components/EmptyState';
 import SectionHeader from '../../design-system/components/SectionHeader';
 import { spacing } from '../../design-system/spacing';
+import DrillResultCard from '../drills/DrillResultCard';
 import DispersionCard from './DispersionCard';
 import FigureCards from './FigureCards';
 import NoteCard from './NoteCard';
@@ -19,6 +20,7 @@ function SessionOverview({ session, putts, summary }) {
   const { t } = useTranslation('session');
   return (
     <View style={styles.cards}>
+      {session.drillType && <DrillResultCard session={session} putts={putts} />}
       {summary.puttCount > 0 ? (
         <>
           <DispersionCard putts={putts} summary={summary} />
