@@ -7,8 +7,12 @@ import createI18n from '../../src/i18n/createI18n';
 const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const ANIMATION_DURATION_MS = 600;
 
-// Chromium logs every failed request and non-2xx response, which several tests cause on purpose.
-const NETWORK_LOG_PATTERN = /^Failed to load resource|^WebSocket connection to/;
+const EXPECTED_LOG_PATTERNS = [
+  // Chromium logs every failed request and non-2xx response, which several tests cause on purpose.
+  /^Failed to load resource|^WebSocket connection to/,
+  // Reanimated's development build reports the system setting that some tests emulate.
+  /^\[Reanimated\] Reduced motion setting is enabled/,
+];
 
 /** Opens the preview in `page`. `query` holds the parameters listed in dev/index.js. */
 export async function openPreview(page, query = {}) {
@@ -28,7 +32,7 @@ export const test = base.extend({
     page.on('pageerror', error => problems.push(error.stack));
     page.on('console', message => {
       const isProblem = ['warning', 'error'].includes(message.type());
-      if (isProblem && !NETWORK_LOG_PATTERN.test(message.text())) {
+      if (isProblem && !EXPECTED_LOG_PATTERNS.some(pattern => pattern.test(message.text()))) {
         problems.push(message.text());
       }
     });
