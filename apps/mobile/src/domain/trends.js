@@ -22,16 +22,20 @@ export function listWindowDates(today, windowDays) {
 
 const getDayIndex = (putt, dates) => differenceInCalendarDays(putt.createdAt, dates[0]);
 
+export function filterByDates(putts, dates) {
+  return putts.filter(putt => dates[getDayIndex(putt, dates)] !== undefined);
+}
+
 /**
  * Returns the analysed putts struck on `dates`, without those of the virtual green and the Ladder
  * drill, whose speed and aim vary on purpose.
  * @param {{session: object, putts: object[]}[]} activity
  */
 export function selectTrendPutts(activity, dates) {
-  return activity
+  const practicePutts = activity
     .filter(({ session }) => session.kind === 'camera' && session.drillType !== 'ladder')
-    .flatMap(({ putts }) => selectAnalysedPutts(putts))
-    .filter(putt => getDayIndex(putt, dates) in dates);
+    .flatMap(({ putts }) => selectAnalysedPutts(putts));
+  return filterByDates(practicePutts, dates);
 }
 
 /** Targets that are displayed as the same number are the same filter option. */
@@ -54,7 +58,7 @@ export function filterByTargetDistance(putts, distanceM, units) {
 /**
  * Returns the figures of each of `dates` that has putts, oldest first. `speedSpreadMps` is null
  * for a day with one putt.
- * @param {object[]} putts From `selectTrendPutts` with the same `dates`.
+ * @param {object[]} putts Each must have been struck on one of `dates`.
  */
 export function summarizeDays(putts, dates) {
   const puttsByDay = dates.map(() => []);

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import ProgressHomeScreen from '../screens/progress/ProgressHomeScreen';
 import SessionHistoryScreen from '../screens/progress/SessionHistoryScreen';
+import StrokeAnalysisScreen from '../screens/progress/StrokeAnalysisScreen';
 import { STACK_NAVIGATOR_PROPS } from './stackOptions';
 
 const Stack = createNativeStackNavigator();
@@ -10,6 +11,7 @@ export default function ProgressStackNavigator() {
     <Stack.Navigator {...STACK_NAVIGATOR_PROPS}>
       <Stack.Screen name="ProgressHome" component={ProgressHomeScreen} />
       <Stack.Screen name="SessionHistory" component={SessionHistoryScreen} />
+      <Stack.Screen name="StrokeAnalysis" component={StrokeAnalysisScreen} />
     </Stack.Navigator>
   );
 }

@@ -18,7 +18,7 @@ function SessionHistoryItem({ session, hasMonthHeading }) {
   const { formatDate } = useFormatter();
   return (
     <View style={styles.item}>
-      {hasMonthHeading && <SectionHeader title={formatDate(session.startedAt, 'full')} />}
+      {hasMonthHeading && <SectionHeader title={formatDate(session.startedAt, 'monthYear')} />}
       <Card padding="horizontal">
         <SessionRow session={session} />
       </Card>

@@ -9,12 +9,10 @@ import Icon from '../../design-system/components/Icon';
 import PressableScale from '../../design-system/components/PressableScale';
 import { radii, spacing } from '../../design-system/spacing';
 import { fixedColors } from '../../design-system/themes';
-import { getMissSide } from '../../domain/puttMetrics';
-import { summarizePutts } from '../../domain/statistics';
 import useSessionDetails from '../../hooks/progress/useSessionDetails';
 import useFormatter from '../../hooks/useFormatter';
-import formatTargetRange from '../../i18n/formatTargetRange';
 import DispersionPlot from '../review/DispersionPlot';
+import describeSession from './describeSession';
 import { sessionPropType } from './propTypes';
 
 export const SESSION_ROW_HEIGHT = 62;
@@ -35,8 +33,13 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: fixedColors.turf500,
   },
-  texts: { flex: 1, marginLeft: spacing.xs, gap: 2 },
-  titleLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  texts: { flex: 1, minHeight: 36, marginLeft: spacing.xs, gap: 2 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 });
 
 function SessionRow({ session }) {
@@ -44,25 +47,8 @@ function SessionRow({ session }) {
   const formatter = useFormatter();
   const navigation = useNavigation();
   const { data: details } = useSessionDetails(session);
-  const putts = details?.putts ?? [];
-  const { puttCount, offlineCm, targetDistanceRangeM } = summarizePutts(putts);
+  const description = details && describeSession({ session, ...details }, { t, formatter });
   const isGreen = session.kind === 'green';
-  const hasMetrics = !isGreen && puttCount > 0;
-
-  function getSessionName() {
-    if (isGreen) {
-      return t(`sessions.green.${details?.round?.mode ?? 'unknown'}`);
-    }
-    return session.drillType
-      ? t(`sessions.drills.${session.drillType}`)
-      : formatter.formatDate(session.startedAt, 'time');
-  }
-
-  const subtitleParts = [
-    getSessionName(),
-    details && t('common:puttCount', { count: puttCount }),
-    hasMetrics && formatTargetRange(targetDistanceRangeM, formatter),
-  ];
 
   const openSummary = () =>
     navigation.navigate(isGreen ? 'RoundSummary' : 'SessionSummary', { sessionId: session.id });
@@ -74,20 +60,16 @@ function SessionRow({ session }) {
           <Icon name="golf" color="onOverlay" />
         </View>
       ) : (
-        <DispersionPlot putts={putts} variant="thumbnail" />
+        <DispersionPlot putts={details?.putts ?? []} variant="thumbnail" />
       )}
       <View testID={`session-row-${session.id}`} style={styles.texts}>
         <View style={styles.titleLine}>
           <AppText variant="label">{formatter.formatDay(session.startedAt)}</AppText>
-          {hasMetrics && (
-            <DirectionLabel
-              side={getMissSide(offlineCm.mean)}
-              amount={formatter.formatOffset(offlineCm.mean).text}
-            />
-          )}
+          {description?.meanMiss && <DirectionLabel {...description.meanMiss} />}
+          {description?.score && <AppText variant="label">{description.score}</AppText>}
         </View>
         <AppText variant="caption" color="textSecondary">
-          {subtitleParts.filter(Boolean).join(' · ')}
+          {description?.facts.join(' · ')}
         </AppText>
       </View>
       <Icon name="chevron-forward" size={18} color="textSecondary" />
