@@ -4,7 +4,7 @@ import { createRound } from '../src/domain/green/createRound';
 import { applyNewPutts, getNextLie } from '../src/domain/green/roundRules';
 import { createLie, planIdealPutt } from '../src/domain/green/strokes';
 import createId from '../src/services/createId';
-import { buildHole, buildPutt, buildSession } from './builders';
+import { buildHole, buildPutt, buildRound, buildSession } from './builders';
 
 export function buildLie({
   position = { x: 0, y: -3 },
@@ -27,7 +27,7 @@ export function buildGame({ mode = 'play18', seed = 7, hole = {}, ...settings } 
     practiceDistanceM: 3,
   });
   const holes = round.holes.map(drawnHole => ({ ...drawnHole, ...hole }));
-  return { session, round: { ...round, holes }, putts: [] };
+  return { session, round: buildRound({ ...round, holes }), putts: [] };
 }
 
 /** Returns the next putt of `game`: the ideal one times `speedFactor`, unless `fields` differ. */

@@ -1,6 +1,6 @@
 import {
   createCustomAim,
-  describeMiss,
+  getMissDirection,
   describeSlope,
   playStroke,
 } from '../../../src/domain/green/strokes';
@@ -24,7 +24,7 @@ describe('describeSlope', () => {
   });
 });
 
-describe('describeMiss', () => {
+describe('getMissDirection', () => {
   it.each([
     [1.5, 0, 'short'],
     [3, 0, 'long'],
@@ -38,7 +38,7 @@ describe('describeMiss', () => {
         startAngleDeg,
       });
 
-      expect(describeMiss(stroke).direction).toBe(expected);
+      expect(getMissDirection(stroke)).toBe(expected);
     },
   );
 });

@@ -4,7 +4,7 @@ import { getExpectedPutts } from '../puttingBaselines';
 import { computeMean } from '../statistics';
 import { HOLE_COUNT } from './createRound';
 import { isHoleComplete } from './roundRules';
-import { describeMiss } from './strokes';
+import { getMissDirection } from './strokes';
 
 export const MISS_DIRECTIONS = ['short', 'long', 'left', 'right'];
 
@@ -52,7 +52,7 @@ export function computeStrokesGained({ holes }, baseline) {
 /** Summarizes practice strokes. `meanMissM` is null when none missed. */
 export function summarizeStrokes(strokes) {
   const misses = strokes.filter(stroke => !stroke.rollOut.isHoled);
-  const directions = misses.map(stroke => describeMiss(stroke).direction);
+  const directions = misses.map(stroke => getMissDirection(stroke));
   const holedCount = strokes.length - misses.length;
   return {
     puttCount: strokes.length,

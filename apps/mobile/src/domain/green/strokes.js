@@ -106,13 +106,13 @@ export function describeSlope({ surface, headingRad }) {
 }
 
 /**
- * Returns the larger component of a miss, as seen from the stroke's lie.
- * @returns {{direction: 'left' | 'right' | 'short' | 'long', distanceM: number}}
+ * Returns the direction of a miss's larger component, as seen from the stroke's lie.
+ * @returns {'left' | 'right' | 'short' | 'long'}
  */
-export function describeMiss({ lie, rollOut }) {
+export function getMissDirection({ lie, rollOut }) {
   const { x, y } = alignToHeading(rollOut.end, lie.headingRad);
   if (Math.abs(x) > Math.abs(y)) {
-    return { direction: x > 0 ? 'right' : 'left', distanceM: Math.abs(x) };
+    return x > 0 ? 'right' : 'left';
   }
-  return { direction: y > 0 ? 'long' : 'short', distanceM: Math.abs(y) };
+  return y > 0 ? 'long' : 'short';
 }

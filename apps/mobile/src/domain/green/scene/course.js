@@ -1,10 +1,9 @@
 /** The fixed shapes around the hole, in the green's coordinates. None of them affects the roll. */
 
-const GREEN = { x: 0, y: -9.5, radiusX: 7.5, radiusY: 14.5 };
-const FRINGE_WIDTH_M = 1.3;
-const STRIPE_WIDTH_M = 0.4;
-const GRID = { cellM: 0.5, left: -6, right: 6, near: -22, far: 3.5 };
-const ARROW_HALF_WIDTH_M = 3;
+const GREEN = { x: 0, y: -7.5, radiusX: 7.2, radiusY: 17 };
+const FRINGE_WIDTH_M = 1.4;
+const STRIPE_WIDTH_M = 0.25;
+const GRID = { cellM: 0.5, left: -6, right: 6, near: -22, far: 6 };
 
 function createRange(first, last, step) {
   const length = Math.floor((last - first) / step) + 1;
@@ -26,17 +25,23 @@ function createOutline({ x, y, radiusX, radiusY }, pointCount, waviness = 0) {
 export const GREEN_OUTLINE = createOutline(GREEN, 72);
 
 export const FRINGE_OUTLINE = createOutline(
-  { ...GREEN, radiusX: GREEN.radiusX + FRINGE_WIDTH_M, radiusY: GREEN.radiusY + FRINGE_WIDTH_M },
+  {
+    ...GREEN,
+    radiusX: GREEN.radiusX + FRINGE_WIDTH_M,
+    radiusY: GREEN.radiusY + 2 * FRINGE_WIDTH_M,
+  },
   72,
 );
 
 export const BUNKER_OUTLINES = [
-  { x: -6.2, y: 10, radiusX: 3, radiusY: 3.2 },
-  { x: 10.5, y: 2.5, radiusX: 2.4, radiusY: 3.6 },
+  { x: -7.4, y: 16, radiusX: 3.2, radiusY: 5 },
+  { x: 11, y: 2, radiusX: 2.4, radiusY: 3.6 },
 ].map(ellipse => createOutline(ellipse, 32, 0.16));
 
+export const POND_OUTLINE = createOutline({ x: 15, y: 36, radiusX: 10.5, radiusY: 13 }, 32, 0.14);
+
 /** The light mowing stripes. */
-export const STRIPE_OUTLINES = createRange(-7.2, 7.2, 2 * STRIPE_WIDTH_M).map(x => [
+export const STRIPE_OUTLINES = createRange(-7, 7, 2 * STRIPE_WIDTH_M).map(x => [
   { x, y: GREEN.y - GREEN.radiusY },
   { x, y: GREEN.y + GREEN.radiusY },
   { x: x + STRIPE_WIDTH_M, y: GREEN.y + GREEN.radiusY },
@@ -51,7 +56,23 @@ export const GRID_LINES = [
   ...GRID_ROWS.map(y => [GRID.left, GRID.right].map(x => ({ x, y }))),
 ];
 
-/** Every second intersection of the grid near the line of play, which leaves out the hole. */
-export const ARROW_POSITIONS = GRID_ROWS.flatMap(y => GRID_COLUMNS.map(x => ({ x, y }))).filter(
-  ({ x, y }) => Math.abs(x) <= ARROW_HALF_WIDTH_M && ((x + y) / GRID.cellM) % 2 !== 0,
-);
+function createLattice(spacingM, { left, right, near, far }) {
+  const columns = createRange(left, right, spacingM);
+  return createRange(near, far, spacingM).flatMap(y => columns.map(x => ({ x, y })));
+}
+
+/** Levels of detail of the slope arrows. Each fills the gaps of the last as the camera descends. */
+export const ARROW_LEVELS = [
+  {
+    maxCameraHeightM: Infinity,
+    positions: createLattice(1, GRID).filter(({ x, y }) => x !== 0 || y !== 0),
+  },
+  {
+    maxCameraHeightM: 3,
+    positions: createLattice(1, { left: -4.5, right: 4.5, near: -11.5, far: 5.5 }),
+  },
+  {
+    maxCameraHeightM: 1.5,
+    positions: createLattice(0.5, { left: -2.25, right: 2.25, near: -2.25, far: 2.25 }),
+  },
+];

@@ -1,4 +1,4 @@
-/** Path data of the hills and trees on the horizon: one tile, which repeats sideways. */
+/** Path data of the clouds, and of one tile of hills and trees, which repeats sideways. */
 
 import { createRandom } from '../seededRandom';
 import { formatEllipse, formatPolygon } from './pathData';
@@ -7,22 +7,41 @@ export const SKYLINE_SIZE = { width: 520, height: 76 };
 
 const { width: WIDTH, height: HEIGHT } = SKYLINE_SIZE;
 const SEED = 11;
+const RIDGE_STEP_COUNT = 52;
 const CONIFER_TIER_COUNT = 4;
 const CROWN_LOBE_COUNT = 7;
 const MAX_TREE_RADIUS = 30;
+
+const CLOUDS = [
+  { widthFraction: 0.3, altitude: 54, radius: 15 },
+  { widthFraction: 0.62, altitude: 40, radius: 9 },
+  { widthFraction: 0.86, altitude: 68, radius: 12 },
+];
+// In radii of the cloud.
+const CLOUD_DOMES = [
+  { offset: -1.7, size: 0.42 },
+  { offset: -0.5, size: 1 },
+  { offset: 0.8, size: 0.68 },
+  { offset: 1.9, size: 0.36 },
+];
 
 /** Returns 0 at the tile's edges, where the clearing behind the hole is, and 1 in its middle. */
 function getForestDensity(x) {
   return Math.sin((Math.PI * x) / WIDTH) ** 2;
 }
 
+/** The ridge runs one step into the next tile, which hides the seam. */
 function drawHills() {
-  const ridge = Array.from({ length: 53 }, (_, index) => {
-    const angleRad = (2 * Math.PI * index) / 52;
+  const ridge = Array.from({ length: RIDGE_STEP_COUNT + 2 }, (_, index) => {
+    const angleRad = (2 * Math.PI * index) / RIDGE_STEP_COUNT;
     const height = 31 - 8 * Math.cos(angleRad) - 8 * Math.cos(2 * angleRad + 0.5);
-    return { x: (WIDTH * index) / 52, y: HEIGHT - height };
+    return { x: (WIDTH * index) / RIDGE_STEP_COUNT, y: HEIGHT - height };
   });
-  return formatPolygon([...ridge, { x: WIDTH, y: HEIGHT }, { x: 0, y: HEIGHT }]);
+  return formatPolygon([
+    ...ridge,
+    { x: ridge[ridge.length - 1].x, y: HEIGHT },
+    { x: 0, y: HEIGHT },
+  ]);
 }
 
 function drawConifer({ x, height }) {
@@ -86,9 +105,9 @@ function drawTrees(trees, drawTree) {
 export function drawSkyline() {
   const drawNumber = createRandom(SEED);
   const [farConifers, farBroadleaves, conifers, broadleaves] = [
-    { count: 34, minDensity: 0, minHeight: 20, maxHeight: 38 },
-    { count: 40, minDensity: 0, minHeight: 11, maxHeight: 26 },
-    { count: 13, minDensity: 0.4, minHeight: 44, maxHeight: 76 },
+    { count: 34, minDensity: 0, minHeight: 25, maxHeight: 48 },
+    { count: 64, minDensity: 0, minHeight: 14, maxHeight: 30 },
+    { count: 15, minDensity: 0.3, minHeight: 54, maxHeight: 76 },
     { count: 30, minDensity: 0.09, minHeight: 18, maxHeight: 50 },
   ].map(options => createTrees(options, drawNumber));
   return {
@@ -97,4 +116,16 @@ export function drawSkyline() {
     nearTrees: drawTrees(conifers, drawConifer) + drawTrees(broadleaves, drawBroadleaf),
     treeHighlights: drawTrees(broadleaves, drawHighlight),
   };
+}
+
+/** Draws clouds with flat bases above the horizon of `viewport`. */
+export function drawClouds({ width, horizonY }) {
+  return CLOUDS.flatMap(({ widthFraction, altitude, radius }) =>
+    CLOUD_DOMES.map(({ offset, size }) => {
+      const radiusY = size * radius;
+      const radiusX = 0.45 * radius + 0.8 * radiusY;
+      const left = widthFraction * width + offset * radius - radiusX;
+      return `M${left} ${horizonY - altitude}a${radiusX} ${radiusY} 0 0 1 ${2 * radiusX} 0Z`;
+    }),
+  ).join('');
 }
