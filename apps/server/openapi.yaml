@@ -1154,6 +1154,9 @@ components:
           format: double
           maximum: 20
           minimum: 2
+        isCalibrated:
+          type: boolean
+          description: Whether a calibration at this frame rate supplied `stimpFt`.
         captureFps:
           type: number
           format: double
@@ -1252,6 +1255,9 @@ components:
           format: double
           maximum: 20
           minimum: 2
+        isCalibrated:
+          type: boolean
+          description: Whether a calibration at this frame rate supplied `stimpFt`.
         captureFps:
           type: number
           format: double

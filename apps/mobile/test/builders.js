@@ -42,6 +42,7 @@ export function buildPutt(fields = {}) {
     status: 'analysed',
     targetDistanceM,
     stimpFt,
+    isCalibrated: false,
     captureFps: 240,
     speedMps,
     startAngleDeg,

@@ -46,6 +46,7 @@ def build_putt_payload(session_id: UUID, **overrides: Any) -> Payload:
         "status": "analysed",
         "targetDistanceM": 3,
         "stimpFt": 9.5,
+        "isCalibrated": True,
         "captureFps": 239.76,
         "speedMps": 1.92,
         "startAngleDeg": -0.8,

@@ -39,6 +39,9 @@ class Putt(SyncedRecord):
         validators=TARGET_DISTANCE_M.validators, help_text="From 0.5 to 20 in a camera session."
     )
     stimp_ft = models.FloatField(validators=STIMP_FT.validators)
+    is_calibrated = models.BooleanField(
+        default=False, help_text="Whether a calibration at this frame rate supplied `stimpFt`."
+    )
     capture_fps = models.FloatField(null=True, validators=CAPTURE_FPS.validators)
     speed_mps = models.FloatField(null=True, validators=SPEED_MPS.validators)
     start_angle_deg = models.FloatField(null=True, validators=START_ANGLE_DEG.validators)

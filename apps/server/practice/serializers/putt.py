@@ -22,6 +22,7 @@ class PuttSerializer(CamelCaseModelSerializer[Putt]):
             "status",
             "target_distance_m",
             "stimp_ft",
+            "is_calibrated",
             "capture_fps",
             *METRIC_FIELDS,
             "backstroke_ms",

@@ -39,6 +39,7 @@ def test_stores_every_field_unchanged(client, session, overrides):
         {"sessionId": "first"},
         {"stimpFt": 1.9},
         {"stimpFt": 20.1},
+        {"isCalibrated": None},
         {"speedMps": -0.1},
         {"speedMps": None},
         {"speedMps": "nan"},
@@ -51,6 +52,13 @@ def test_stores_every_field_unchanged(client, session, overrides):
 def test_refuses_an_invalid_field(client, session, fields):
     assert get_invalid_fields(put_putt(client, session, **fields)) == list(fields)
     assert not Putt.objects.exists()
+
+
+def test_putt_is_uncalibrated_by_default(client, session):
+    payload = build_putt_payload(session.id)
+    del payload["isCalibrated"]
+
+    assert client.put(f"/putts/{uuid4()}", payload).json()["isCalibrated"] is False
 
 
 def test_failed_putt_has_no_metrics(client, session):
