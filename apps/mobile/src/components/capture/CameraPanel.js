@@ -8,13 +8,13 @@ import useBottomInset from '../../hooks/useBottomInset';
 
 const useStyles = createThemedStyles(({ colors }) => ({
   panel: {
-    maxHeight: '62%',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     overflow: 'hidden',
   },
-  surface: { backgroundColor: colors.surface },
-  overlay: { backgroundColor: colors.overlay },
+  // Setup needs half of the screen for aiming, whatever the text size.
+  surface: { maxHeight: '50%', backgroundColor: colors.surface },
+  overlay: { maxHeight: '62%', backgroundColor: colors.overlay },
   content: { padding: spacing.md, paddingBottom: spacing.dense, gap: spacing.sm },
   actions: { paddingHorizontal: spacing.md },
 }));

@@ -10,7 +10,7 @@ import { OverlayTheme } from '../../context/ThemeContext';
 import Chip from '../../design-system/components/Chip';
 import FocusedStatusBar from '../../design-system/components/FocusedStatusBar';
 import IconButton from '../../design-system/components/IconButton';
-import { spacing } from '../../design-system/spacing';
+import { sizes, spacing } from '../../design-system/spacing';
 import { isSlowMotionRate } from '../../domain/frameRate';
 import { captureStorePropType } from './propTypes';
 
@@ -26,6 +26,11 @@ const styles = StyleSheet.create({
   },
   controls: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });
+
+/** Returns the distance from the top of the screen to the bottom of the bar. */
+export function useTopBarBottom() {
+  return useSafeAreaInsets().top + spacing.sm + sizes.touchTarget;
+}
 
 function CameraTopBar({ store, children = undefined }) {
   const { t } = useTranslation('capture');

@@ -7,11 +7,11 @@ import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 import createThemedStyles from '../../design-system/createThemedStyles';
 import { stylePropType } from '../../design-system/propTypes';
-import { radii } from '../../design-system/spacing';
 import useCameraAccess from '../../hooks/capture/useCameraAccess';
 import ArmedOverlay from './ArmedOverlay';
 import CameraPane from './CameraPane';
 import CameraProblem from './CameraProblem';
+import { useTopBarBottom } from './CameraTopBar';
 import InsetStatus, { CAMERA_INSET_STYLE } from './InsetStatus';
 import { capturePropType } from './propTypes';
 import SaveProblem from './SaveProblem';
@@ -20,13 +20,13 @@ import SetupControls from './setup/SetupControls';
 
 const useStyles = createThemedStyles(({ colors }) => ({
   stage: { flex: 1, backgroundColor: colors.overlay },
-  // The picture continues behind the rounded corners of the panel below it.
-  fullCamera: { flex: 1, marginBottom: -radii.sheet },
 }));
 
 function CaptureStage({ capture, insetStyle = undefined, children }) {
   const styles = useStyles();
   const { access, position, otherPosition } = useCameraAccess();
+  // Extending it under the panel centres the picture between the top bar and the panel.
+  const fullStyle = { flex: 1, marginBottom: -useTopBarBottom() };
   const { store, isSetup, reason } = capture;
 
   if (access === 'pending') {
@@ -48,7 +48,7 @@ function CaptureStage({ capture, insetStyle = undefined, children }) {
         store={store}
         position={position}
         isActive={capture.isCameraActive}
-        style={isInset ? [CAMERA_INSET_STYLE, insetStyle] : styles.fullCamera}
+        style={isInset ? [CAMERA_INSET_STYLE, insetStyle] : fullStyle}
         renderOverlay={viewSize =>
           isSetup ? (
             <AimOverlay store={store} viewSize={viewSize} />

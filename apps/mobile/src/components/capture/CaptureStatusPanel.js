@@ -22,7 +22,7 @@ import getStatusColors from './statusColors';
 const styles = StyleSheet.create({
   banner: {
     paddingHorizontal: spacing.dense,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.dense,
     borderRadius: radii.card,
   },

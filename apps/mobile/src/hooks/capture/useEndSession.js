@@ -4,10 +4,10 @@ import useStableCallback from '../useStableCallback';
 import useToast from '../useToast';
 
 /**
- * Returns the action that ends the session with `changes` and replaces the screen with its
- * summary. A session without putts returns to the tabs.
+ * Returns the action that ends the session and replaces the screen with its summary. A session
+ * without putts returns to the tabs.
  */
-export default function useEndSession(capture, changes = {}) {
+export default function useEndSession(capture) {
   const { t } = useTranslation('capture');
   const navigation = useNavigation();
   const showToast = useToast();
@@ -17,7 +17,7 @@ export default function useEndSession(capture, changes = {}) {
       return;
     }
     try {
-      const session = await capture.endSession(changes);
+      const session = await capture.endSession();
       if (session) {
         navigation.replace('SessionSummary', { sessionId: session.id });
       } else {

@@ -45,7 +45,7 @@ LabelledMetric.propTypes = {
   side: PropTypes.string,
 };
 
-function MetricsCard({ putt, isCompact }) {
+function MetricsCard({ putt, numeralScale }) {
   const { t } = useTranslation('capture');
   const formatter = useFormatter();
   const { width } = useWindowDimensions();
@@ -56,7 +56,7 @@ function MetricsCard({ putt, isCompact }) {
   // The angle has no unit beside it, which leaves room for one more character.
   const maxLength = Math.max(speed.value.length, angle.length - 1, distance.value.length);
   const fittingSize = (NUMERALS_WIDTH_FRACTION * width) / maxLength;
-  const size = Math.round(Math.min(isCompact ? 44 : 56, fittingSize));
+  const size = Math.round(Math.min(56 * numeralScale, fittingSize));
   return (
     <Card padding="none" style={styles.card}>
       <View style={styles.metrics}>
@@ -94,7 +94,7 @@ function MetricsCard({ putt, isCompact }) {
 
 MetricsCard.propTypes = {
   putt: puttPropType.isRequired,
-  isCompact: PropTypes.bool.isRequired,
+  numeralScale: PropTypes.number.isRequired,
 };
 
 export default MetricsCard;

@@ -22,13 +22,13 @@ const styles = StyleSheet.create({
   metric: {
     flex: 1,
     paddingLeft: spacing.md,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.dense,
+    paddingTop: spacing.dense,
+    paddingBottom: spacing.sm,
   },
   side: { width: '29%', padding: spacing.xs, alignItems: 'center', justifyContent: 'center' },
 });
 
-function OfflineCard({ offlineCm, isCompact }) {
+function OfflineCard({ offlineCm, numeralScale }) {
   const { t } = useTranslation('capture');
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
@@ -45,14 +45,14 @@ function OfflineCard({ offlineCm, isCompact }) {
         </AppText>
         <MetricValue
           testID="result-offline"
-          size={Math.round(Math.min(isCompact ? 84 : 120, fittingSize))}
+          size={Math.round(Math.min(120 * numeralScale, fittingSize))}
           value={value}
           unit={unit}
           color={color}
         />
       </View>
       <View style={[styles.side, { backgroundColor: colors[color] }]}>
-        <Icon name={SIDE_ICONS[side]} size={isCompact ? 48 : 64} color="onMiss" />
+        <Icon name={SIDE_ICONS[side]} size={64 * numeralScale} color="onMiss" />
         <AppText
           testID="result-side"
           variant="title2"
@@ -69,7 +69,7 @@ function OfflineCard({ offlineCm, isCompact }) {
 
 OfflineCard.propTypes = {
   offlineCm: PropTypes.number.isRequired,
-  isCompact: PropTypes.bool.isRequired,
+  numeralScale: PropTypes.number.isRequired,
 };
 
 export default OfflineCard;

@@ -19,11 +19,19 @@ import RearmStatus from './RearmStatus';
 import ResultHeader from './ResultHeader';
 import StrokeCard from './StrokeCard';
 
+/** Shrinks the numerals so that the tip stays in view. */
+function getNumeralScale(isShortScreen, hasAccessory) {
+  if (isShortScreen) {
+    return 0.55;
+  }
+  return hasAccessory ? 0.78 : 1;
+}
+
 function PuttResult({ capture, accessory = undefined, onEditTarget = undefined, onEndSession }) {
   const { t } = useTranslation('capture');
   const navigation = useNavigation();
   const hasLowStorage = useStore(capture.store, state => state.isStorageLow);
-  const isCompact = useIsShortScreen() || Boolean(accessory);
+  const numeralScale = getNumeralScale(useIsShortScreen(), Boolean(accessory));
   const { putt } = capture;
   const isAnalysed = putt.status === 'analysed';
 
@@ -62,8 +70,8 @@ function PuttResult({ capture, accessory = undefined, onEditTarget = undefined, 
       {accessory}
       {isAnalysed ? (
         <>
-          <OfflineCard offlineCm={putt.offlineCm} isCompact={isCompact} />
-          <MetricsCard putt={putt} isCompact={isCompact} />
+          <OfflineCard offlineCm={putt.offlineCm} numeralScale={numeralScale} />
+          <MetricsCard putt={putt} numeralScale={numeralScale} />
           <StrokeCard putt={putt} />
           {!putt.clipLocalUri && !hasLowStorage && (
             <Notice tone="warning" message={t('notice.recordingFailed')} />

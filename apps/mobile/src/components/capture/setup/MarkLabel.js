@@ -3,6 +3,7 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../../design-system/spacing';
+import { useTopBarBottom } from '../CameraTopBar';
 import { viewPointPropType, viewSizePropType } from '../propTypes';
 
 const styles = StyleSheet.create({
@@ -15,11 +16,12 @@ const styles = StyleSheet.create({
 });
 
 function MarkLabel({ center: [x, y], radius, viewSize: { width }, children }) {
+  const topBarBottom = useTopBarBottom();
   const isOnLeft = x > 0.55 * width;
   const inset = (isOnLeft ? width - x : x) + radius + spacing.sm;
   const position = {
     [isOnLeft ? 'right' : 'left']: inset,
-    top: y - sizes.touchTarget / 2,
+    top: Math.max(y - sizes.touchTarget / 2, topBarBottom),
     maxWidth: width - inset - spacing.xs,
   };
   return <View style={[styles.label, position]}>{children}</View>;
