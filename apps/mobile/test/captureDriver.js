@@ -15,7 +15,7 @@ import createScriptedCamera from './createScriptedCamera';
 import { createTestRuntime } from './renderHelpers';
 import { ARMED_EVENT, BALL, buildMeasuredEvent, toEvent } from './trackerEvents';
 
-const CAMERA_LAYOUT = { width: 360, height: 640 };
+export const CAMERA_LAYOUT = { width: 360, height: 640 };
 const SAVE_DURATION_MS = 600;
 const ROUTE_NAMES = ['Tabs', 'Capture', 'Drill', 'Replay', 'SessionSummary'];
 
@@ -89,7 +89,7 @@ export function emitEvents({ camera }, ...events) {
   return act(async () => events.map(toEvent).forEach(event => camera.view.props.onEvent(event)));
 }
 
-function tapCamera(x, y) {
+export function tapCamera(x, y) {
   const events = [State.BEGAN, State.ACTIVE, State.END].map(state => ({ state, x, y }));
   return act(async () => fireGestureHandler(getByGestureTestId('aim-tap'), events));
 }
