@@ -1,14 +1,14 @@
 /** Finds a ball of unknown size at a tapped point, by scanning tiles of several scales. */
 
+import { CONCLUSIVE_SUPPORT } from './ballVerification';
 import { createTileScan, stepTileScan } from './tileScan';
 
 // Likeliest scale first. Together they cover radii of 5 to 88 pixels.
-const CELL_SIZES_PX = [2.8, 1.7, 1, 4.7, 8];
+const CELL_SIZES_PX = [2.8, 1.7, 4.7, 1, 8];
+const USUAL_SCALE_COUNT = 3;
 const MIN_RADIUS_CELLS = 5;
 const MAX_RADIUS_CELLS = 11;
 const TAP_REACH_PX = 14;
-// An outline this complete ends the search at once.
-const CONCLUSIVE_SUPPORT = 0.65;
 
 function containsPoint(ball, point) {
   'worklet';
@@ -57,12 +57,19 @@ export function stepBallLock(lock, camera, image) {
     lock.scan = null;
     lock.scanCount += 1;
   }
-  // A longer outline is less likely to be round by chance.
-  const getScore = ball =>
-    ball.score * Math.sqrt(ball.radiusPx) * (containsPoint(ball, lock.point) ? 1 : 0.5);
+  const getScore = ball => ball.score * (containsPoint(ball, lock.point) ? 1 : 0.5);
   lock.ball = balls.reduce(
     (best, ball) => (best === null || getScore(ball) > getScore(best) ? ball : best),
     lock.ball,
   );
-  return isConclusive(lock.ball, lock.point) || lock.scanCount === CELL_SIZES_PX.length;
+  // A partial outline at the tap is enough, because the resting ball's later fits correct it.
+  const isFound =
+    lock.ball !== null &&
+    containsPoint(lock.ball, lock.point) &&
+    lock.scanCount >= USUAL_SCALE_COUNT;
+  return (
+    isConclusive(lock.ball, lock.point) ||
+    (isFound && lock.scan === null) ||
+    lock.scanCount === CELL_SIZES_PX.length
+  );
 }

@@ -6,6 +6,7 @@
 import { predictRadiusPx } from '../geometry/groundFrame';
 import { listDiscPoints, readLumas } from '../image/lumaImage';
 import { compareProbes } from '../image/probeChange';
+import { CONCLUSIVE_SUPPORT } from './ballVerification';
 import { createTileScan, stepTileScan } from './tileScan';
 
 const RADIUS_CELLS = 6;
@@ -14,12 +15,14 @@ const TILE_REACH_RADII = 3.6;
 const MAX_TILE_RING = 5;
 const MIN_RADIUS_PX = 5;
 const MAX_RADIUS_ERROR = 0.15;
-// More than the round toe of a shoe has.
-const MIN_UNKNOWN_SIZE_SUPPORT = 0.65;
+// Relative to the last ball. The curved back of a mallet putter has less.
+const MIN_SUPPORT_RATIO = 0.6;
+const GUESSED_RADIUS_PX = 16;
+const DEFAULT_BOX_RADII = 14;
 
-const PROBE_COUNT = 56;
+const PROBE_COUNT = 48;
 const MIN_CHANGED_PROBE_COUNT = 2;
-const PROBED_TILES_PER_FRAME = 3;
+const PROBED_TILES_PER_FRAME = 2;
 const MIN_RESCAN_INTERVAL_MS = 150;
 // An unchanged tile is also scanned now and then, in case the ball fell between its probes.
 const IDLE_SCAN_INTERVAL_MS = 500;
@@ -33,12 +36,28 @@ function isInBox(box, x, y, marginPx) {
 }
 
 /**
- * Lays tiles over `box`, nearest to `reference` first. Unless `isSizeKnown`, the radius of
- * `reference` is a guess, and balls of up to nearly twice that size are found.
+ * Lays tiles over `guideBox` (null for the default), nearest to `point` first. Without `lastBall`
+ * the size is a guess, and balls of up to nearly twice that size are found.
  */
-export function createBallSearch(camera, box, reference, isSizeKnown) {
+export function createBallSearch(camera, guideBox, point, lastBall) {
   'worklet';
 
+  const isSizeKnown = lastBall !== null;
+  const reference = {
+    x: point[0],
+    y: point[1],
+    radiusPx: isSizeKnown
+      ? predictRadiusPx(camera, lastBall, point[0], point[1])
+      : GUESSED_RADIUS_PX,
+  };
+  const sizePx = DEFAULT_BOX_RADII * reference.radiusPx;
+  const box = guideBox ?? {
+    x: point[0] - sizePx / 2,
+    y: point[1] - sizePx / 2,
+    width: sizePx,
+    height: sizePx,
+  };
+  const minSupport = isSizeKnown ? MIN_SUPPORT_RATIO * lastBall.support : CONCLUSIVE_SUPPORT;
   const pitchPx = TILE_PITCH_RADII * reference.radiusPx;
   const tiles = [];
   for (let row = -MAX_TILE_RING; row <= MAX_TILE_RING; row += 1) {
@@ -53,7 +72,16 @@ export function createBallSearch(camera, box, reference, isSizeKnown) {
     }
   }
   tiles.sort((a, b) => a.distance - b.distance);
-  return { box, reference, isSizeKnown, tiles, nextTileIndex: 0, scan: null, scanMs: -Infinity };
+  return {
+    box,
+    reference,
+    isSizeKnown,
+    minSupport,
+    tiles,
+    nextTileIndex: 0,
+    scan: null,
+    scanMs: -Infinity,
+  };
 }
 
 function needsScan(tile, image) {
@@ -125,16 +153,14 @@ export function stepBallSearch(search, camera, image) {
   search.scan = null;
   const getDistancePx = ball => Math.hypot(ball.x - reference.x, ball.y - reference.y);
   const hasBallSize = ball =>
-    search.isSizeKnown
-      ? Math.abs(ball.radiusPx / predictRadiusPx(camera, reference, ball.x, ball.y) - 1) <=
-        MAX_RADIUS_ERROR
-      : ball.support >= MIN_UNKNOWN_SIZE_SUPPORT;
+    Math.abs(ball.radiusPx / predictRadiusPx(camera, reference, ball.x, ball.y) - 1) <=
+    MAX_RADIUS_ERROR;
   const balls = scan.balls
     .filter(
       ball =>
         isInBox(box, ball.x, ball.y, ball.radiusPx) || getDistancePx(ball) <= scan.area.reachPx,
     )
-    .filter(hasBallSize)
+    .filter(ball => ball.support >= search.minSupport && (!search.isSizeKnown || hasBallSize(ball)))
     .sort((a, b) => getDistancePx(a) - getDistancePx(b));
   return balls[0] ?? null;
 }

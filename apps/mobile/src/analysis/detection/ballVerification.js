@@ -3,18 +3,22 @@
 import { listDiscPoints, readLumas } from '../image/lumaImage';
 import { computeQuantile } from '../math/statistics';
 import { measureOutline, searchOutline } from '../outline/outlineFit';
+import { createStillView } from '../outline/rayProfiles';
 
+// An outline this complete is a whole ball: not a part of one, nor the round toe of a shoe.
+export const CONCLUSIVE_SUPPORT = 0.65;
 // From behind a low phone the putter hides the lower half of the ball.
 const MIN_SUPPORT = 0.33;
 // Any speck has a few pixels of round outline.
 const MIN_SUPPORTED_ARC_PX = 34;
 const MIN_CONTRAST_LUMA = 8;
 const MIN_COARSE_SUPPORT = 0.25;
-const MAX_RADIUS_CHANGE_FACTOR = 1.5;
+const MAX_RADIUS_CHANGE_FACTOR = 1.7;
 const INTERIOR_RADII = 0.75;
 const INTERIOR_PROBE_COUNT = 32;
 const ROUGHNESS_SPAN_PX = 2;
-const MAX_ROUGHNESS_PER_CONTRAST = 0.25;
+// Relative to the outline's contrast, averaged over all rays.
+const MAX_ROUGHNESS_RATIO = 0.8;
 
 function measureRoughnessLuma(image, circle) {
   'worklet';
@@ -33,21 +37,26 @@ function measureRoughnessLuma(image, circle) {
   return computeQuantile(steps, 0.5) + 1;
 }
 
-/** @returns {import('../outline/circleFit').CircleFit | null} The ball near `candidate`. */
-export function verifyBall(camera, image, candidate) {
+/** Returns the rough outline near `candidate`, or null when nothing there is round. */
+export function findRoughOutline(camera, image, candidate) {
   'worklet';
 
-  const view = { camera, image, background: null, blurPx: [0, 0] };
-  const coarse = searchOutline(view, candidate, true);
-  const radiusChange = Math.abs(Math.log(coarse.radiusPx / candidate.radiusPx));
-  if (coarse.support < MIN_COARSE_SUPPORT || !(radiusChange < Math.log(MAX_RADIUS_CHANGE_FACTOR))) {
-    return null;
-  }
-  const fit = measureOutline(view, coarse);
+  const fit = searchOutline(createStillView(camera, image), candidate, true);
+  const radiusChange = Math.abs(Math.log(fit.radiusPx / candidate.radiusPx));
+  return fit.support >= MIN_COARSE_SUPPORT && radiusChange < Math.log(MAX_RADIUS_CHANGE_FACTOR)
+    ? fit
+    : null;
+}
+
+/** Returns the result of `measureOutline` at `roughOutline` if it is a ball; otherwise null. */
+export function verifyBall(camera, image, roughOutline) {
+  'worklet';
+
+  const fit = measureOutline(createStillView(camera, image), roughOutline);
   const isBall =
     fit.support >= MIN_SUPPORT &&
     2 * Math.PI * fit.radiusPx * fit.support >= MIN_SUPPORTED_ARC_PX &&
     fit.contrastLuma >= MIN_CONTRAST_LUMA &&
-    measureRoughnessLuma(image, fit) <= MAX_ROUGHNESS_PER_CONTRAST * fit.contrastLuma;
+    measureRoughnessLuma(image, fit) <= MAX_ROUGHNESS_RATIO * fit.support * fit.contrastLuma;
   return isBall ? fit : null;
 }

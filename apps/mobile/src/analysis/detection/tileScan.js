@@ -1,6 +1,6 @@
 /** Finds the balls in one tile of the image, in steps that each fit in one frame's time budget. */
 
-import { verifyBall } from './ballVerification';
+import { CONCLUSIVE_SUPPORT, findRoughOutline, verifyBall } from './ballVerification';
 import { findVotedCircles, listVoters } from './circleVotes';
 import { createGradientTile } from './gradientTile';
 import { findSmoothSpot } from './smoothSpot';
@@ -15,7 +15,7 @@ const MAX_VOTED_CANDIDATE_COUNT = 3;
 export function createTileScan(area) {
   'worklet';
 
-  return { area, tile: null, voters: null, candidates: null, balls: [] };
+  return { area, tile: null, voters: null, candidates: null, roughOutline: null, balls: [] };
 }
 
 function isInReach(area, circle) {
@@ -28,11 +28,11 @@ function listCandidates(scan) {
   'worklet';
 
   const { area, tile, voters } = scan;
-  const spot = findSmoothSpot(tile, area.minRadius, area.maxRadius);
+  const spot = findSmoothSpot(tile, area.minRadius, area.maxRadius, area.reachPx / area.cellPx);
   const circles = findVotedCircles(tile, voters, area.minRadius, area.maxRadius)
     .filter(circle => isInReach(area, circle))
     .slice(0, MAX_VOTED_CANDIDATE_COUNT);
-  return spot !== null && isInReach(area, spot) ? circles.concat([spot]) : circles;
+  return spot === null ? circles : circles.slice(0, 1).concat([spot], circles.slice(1));
 }
 
 /** Runs the next step and returns whether `scan.balls` is complete. */
@@ -47,11 +47,20 @@ export function stepTileScan(scan, camera, image) {
   }
   if (scan.candidates === null) {
     scan.candidates = listCandidates(scan);
-    return scan.candidates.length === 0;
+  } else if (scan.roughOutline === null) {
+    const rough = findRoughOutline(camera, image, scan.candidates.shift());
+    scan.roughOutline = rough !== null && isInReach(area, rough) ? rough : null;
+  } else {
+    const ball = verifyBall(camera, image, scan.roughOutline);
+    scan.roughOutline = null;
+    if (ball !== null && isInReach(area, ball)) {
+      scan.balls.push(ball);
+      if (ball.support >= CONCLUSIVE_SUPPORT) {
+        scan.candidates = scan.candidates.filter(
+          ({ x, y }) => Math.hypot(x - ball.x, y - ball.y) > ball.radiusPx,
+        );
+      }
+    }
   }
-  const ball = verifyBall(camera, image, scan.candidates.shift());
-  if (ball !== null && isInReach(area, ball)) {
-    scan.balls.push(ball);
-  }
-  return scan.candidates.length === 0;
+  return scan.candidates.length === 0 && scan.roughOutline === null;
 }

@@ -1,22 +1,28 @@
 /**
  * Turns rough positions of the moving ball into observations.
  *
- * @typedef {{x: number, y: number, timestampMs: number, weight: number}} Observation
+ * @typedef {{x: number, y: number, timestampMs: number, weight: number, isRough?: boolean}} Observation
+ *   `isRough` when the fit moved so far that a second one would improve it.
+ * @typedef {{exposureMs: number, isStreak: boolean}} Blur
  */
 
 import { computeMean, computeQuantile } from '../math/statistics';
 import { fitOutline, searchOutline } from '../outline/outlineFit';
-import { getPathCircle, getPathDistanceM, isCircleInView } from './ballPath';
+import { getPathCircles, getPathDistancesM } from './ballPath';
 import { locateStreak, measureExposureMs } from './streak';
 
-const MIN_STREAK_BLUR_RADII = 1.5;
-const STREAK_WEIGHT = 0.25;
+// Between these blurs, both the outline and the streak are tried.
+const MIN_STREAK_BLUR_RADII = 0.4;
+const MAX_OUTLINE_BLUR_RADII = 1.5;
+const STREAK_WEIGHT = 0.06;
 const MIN_SUPPORT = 0.22;
+const SEARCH_ERROR_PX = 4;
+const PREDICTION_ERROR_PX = 3;
 const REFIT_SHIFT_PX = 0.8;
 const EXPOSURE_MATCH_COUNT = 5;
 
 /** Returns the exposure time, from the last matches, where the ball is clear of the putter. */
-export function estimateExposureMs(scene, hypothesis, intervalMs) {
+function estimateExposureMs(scene, hypothesis, intervalMs) {
   'worklet';
 
   const exposuresMs = hypothesis.matches
@@ -37,14 +43,19 @@ function createView(scene, path, match, blurPx) {
   };
 }
 
-function observeOutline(view, start) {
+function getNearestCircle(path, point) {
   'worklet';
 
-  const first = fitOutline(view, start);
-  const hasConverged = Math.hypot(first.x - start.x, first.y - start.y) < REFIT_SHIFT_PX;
-  const { x, y, support } = hasConverged ? first : fitOutline(view, first);
+  return getPathCircles(path, getPathDistancesM(path, [point]))[0];
+}
+
+function observeOutline(view, start, reachPx) {
+  'worklet';
+
+  const { x, y, support } = fitOutline(view, start, reachPx);
   const { timestampMs } = view.image;
-  return support < MIN_SUPPORT ? null : { x, y, timestampMs, weight: support * support };
+  const isRough = Math.hypot(x - start.x, y - start.y) > REFIT_SHIFT_PX;
+  return support < MIN_SUPPORT ? null : { x, y, timestampMs, weight: support * support, isRough };
 }
 
 function observeStreak(scene, path, match, blurPx) {
@@ -57,25 +68,27 @@ function observeStreak(scene, path, match, blurPx) {
   const leadingEnd = {
     x: center.x + (blurPx / 2) * path.unitX,
     y: center.y + (blurPx / 2) * path.unitY,
-    radiusPx: match.radiusPx,
   };
-  return isCircleInView(scene.groundFrame.camera, leadingEnd)
+  return getNearestCircle(path, leadingEnd).isInView
     ? { x: center.x, y: center.y, timestampMs: match.image.timestampMs, weight: STREAK_WEIGHT }
     : null;
 }
 
-/** Returns whether the matches of `hypothesis` are too blurred for an outline fit. */
-export function isStreaked(hypothesis, exposureMs) {
+/** @returns {Blur[]} The ways in which the matches of `hypothesis` are worth locating. */
+export function listBlurs(scene, hypothesis, intervalMs) {
   'worklet';
 
+  const exposureMs = estimateExposureMs(scene, hypothesis, intervalMs);
   const blursRadii = hypothesis.matches.map(match => (exposureMs * match.pxPerMs) / match.radiusPx);
-  return computeMean(blursRadii) >= MIN_STREAK_BLUR_RADII;
+  const blurRadii = computeMean(blursRadii);
+  return [false, true]
+    .filter(isStreak =>
+      isStreak ? blurRadii >= MIN_STREAK_BLUR_RADII : blurRadii <= MAX_OUTLINE_BLUR_RADII,
+    )
+    .map(isStreak => ({ exposureMs, isStreak }));
 }
 
-/**
- * @param {{exposureMs: number, isStreak: boolean}} blur
- * @returns {Observation | null} The ball near the matched blob.
- */
+/** @returns {Observation | null} The ball near the matched blob. */
 export function locateMatchedBall(scene, path, match, blur) {
   'worklet';
 
@@ -87,16 +100,24 @@ export function locateMatchedBall(scene, path, match, blur) {
   const withRadius = ({ x, y }) => ({
     x,
     y,
-    radiusPx: getPathCircle(path, getPathDistanceM(path, { x, y })).radiusPx,
+    radiusPx: getNearestCircle(path, { x, y }).radiusPx,
   });
-  return observeOutline(view, withRadius(searchOutline(view, withRadius(match.blob), false)));
+  return observeOutline(
+    view,
+    withRadius(searchOutline(view, withRadius(match.blob), false)),
+    SEARCH_ERROR_PX,
+  );
 }
 
-/** @returns {Observation | null} The ball within two pixels of `match.blob`, a prediction. */
+/** @returns {Observation | null} The ball close to `match.blob`, a prediction. */
 export function locatePredictedBall(scene, path, match, blur) {
   'worklet';
 
   const blurPx = blur.exposureMs * match.pxPerMs;
   const { x, y } = match.blob;
-  return observeOutline(createView(scene, path, match, blurPx), { x, y, radiusPx: match.radiusPx });
+  return observeOutline(
+    createView(scene, path, match, blurPx),
+    { x, y, radiusPx: match.radiusPx },
+    PREDICTION_ERROR_PX,
+  );
 }

@@ -1,7 +1,9 @@
 /**
  * A straight path of the ball's centre over the ground, and its image, which is also straight.
+ * The functions take lists, because each call to another worklet crosses into C++.
  *
  * @typedef {object} BallPath
+ * @property {import('../geometry/cameraModel').Camera} camera
  * @property {number} x Pixel position of the start, with `y`.
  * @property {number} y
  * @property {number} radiusPx At the start.
@@ -32,6 +34,7 @@ export function createBallPath(scene, start, unitX, unitY) {
   const radiusPx = predictRadiusPx(groundFrame.camera, ball, x, y);
   const depthRatio = radiusPx / predictRadiusPx(groundFrame.camera, ball, x + unitX, y + unitY);
   return {
+    camera: groundFrame.camera,
     x,
     y,
     radiusPx,
@@ -43,32 +46,29 @@ export function createBallPath(scene, start, unitX, unitY) {
   };
 }
 
-/** Returns the ball's circle after `distanceM`, and the scale along the path there. */
-export function getPathCircle(path, distanceM) {
+/** Returns the ball's circle at each distance, with the scale along the path and `isInView`. */
+export function getPathCircles(path, distancesM) {
   'worklet';
 
-  const depthRatio = 1 + path.recessionPerM * distanceM;
-  const distancePx = (path.pxPerM * distanceM) / depthRatio;
-  return {
-    x: path.x + distancePx * path.unitX,
-    y: path.y + distancePx * path.unitY,
-    radiusPx: path.radiusPx / depthRatio,
-    pxPerM: path.pxPerM / (depthRatio * depthRatio),
-  };
+  const { width, height } = path.camera;
+  return distancesM.map(distanceM => {
+    const depthRatio = 1 + path.recessionPerM * distanceM;
+    const distancePx = (path.pxPerM * distanceM) / depthRatio;
+    const x = path.x + distancePx * path.unitX;
+    const y = path.y + distancePx * path.unitY;
+    const radiusPx = path.radiusPx / depthRatio;
+    const clearancePx = Math.min(x, y, width - x, height - y);
+    const isInView = radiusPx > 0 && clearancePx > VIEW_MARGIN_RADII * radiusPx;
+    return { x, y, radiusPx, pxPerM: path.pxPerM / (depthRatio * depthRatio), isInView };
+  });
 }
 
-/** Returns the distance along `path` of its pixel that is nearest to `point` (`{x, y}`). */
-export function getPathDistanceM(path, point) {
+/** Returns, for each point `{x, y}`, the distance along `path` of the path's nearest pixel. */
+export function getPathDistancesM(path, points) {
   'worklet';
 
-  const distancePx = (point.x - path.x) * path.unitX + (point.y - path.y) * path.unitY;
-  return distancePx / (path.pxPerM - path.recessionPerM * distancePx);
-}
-
-export function isCircleInView(camera, circle) {
-  'worklet';
-
-  const { x, y, radiusPx } = circle;
-  const clearancePx = Math.min(x, y, camera.width - x, camera.height - y);
-  return radiusPx > 0 && clearancePx > VIEW_MARGIN_RADII * radiusPx;
+  return points.map(point => {
+    const distancePx = (point.x - path.x) * path.unitX + (point.y - path.y) * path.unitY;
+    return distancePx / (path.pxPerM - path.recessionPerM * distancePx);
+  });
 }

@@ -3,12 +3,12 @@
  *
  * @typedef {object} PuttScene What is known when the ball leaves.
  * @property {import('../geometry/groundFrame').GroundFrame} groundFrame
- * @property {import('../trackerProtocol').Ball} ball At rest.
+ * @property {import('../outline/circleFit').CircleFit} ball At rest.
  * @property {import('../image/lumaImage').LumaImage} background
  * @property {import('./corridor').Corridor} corridor
  * @property {number[][]} probeLumas The background at the corridor's probes.
  * @property {number} groundLuma Stands in for the ground that the resting ball hides.
- * @property {number} shadowLuma A pixel that darkens to less than this is shadow, not ball.
+ * @property {number} ballLuma
  */
 
 import { listDiscPoints, readLumas } from '../image/lumaImage';
@@ -25,9 +25,10 @@ const DISC_PROBE_COUNT = 40;
 const BALL_PROBE_RADII = 0.85;
 const GROUND_PROBE_RADII = 4;
 const HIDDEN_GROUND_RADII = 1.1;
-const SHADED_BALL_QUANTILE = 0.25;
+const BALL_LUMA_QUANTILE = 0.6;
+// A pixel that darkens to less than this share of the ball's luma is shadow.
 const SHADOW_RATIO = 0.9;
-const FULL_CHANGE_THRESHOLDS = 3;
+const FULL_CHANGE_THRESHOLDS = 2;
 
 /** @returns {PuttScene} */
 export function createPuttScene(groundFrame, ball, background) {
@@ -43,7 +44,7 @@ export function createPuttScene(groundFrame, ball, background) {
     corridor,
     probeLumas: corridor.probeSections.map(points => readLumas(background, points)),
     groundLuma: computeQuantile(readDisc(GROUND_PROBE_RADII), 0.5),
-    shadowLuma: SHADOW_RATIO * computeQuantile(readDisc(BALL_PROBE_RADII), SHADED_BALL_QUANTILE),
+    ballLuma: computeQuantile(readDisc(BALL_PROBE_RADII), BALL_LUMA_QUANTILE),
   };
 }
 
@@ -58,6 +59,7 @@ export function createChangeMap(scene, image) {
   const { pixels, offset, rowStride } = image;
   const { groundLuma, corridor } = scene;
   const { x: ballX, y: ballY } = scene.ball;
+  const shadowLuma = SHADOW_RATIO * scene.ballLuma;
   const backgroundPixels = scene.background.pixels;
   const hiddenRadiusPx = HIDDEN_GROUND_RADII * scene.ball.radiusPx;
   const exposures = corridor.probeSections.map((points, section) =>
@@ -80,7 +82,7 @@ export function createChangeMap(scene, image) {
         pixels[pixelIndex] - gain * (isHidden ? groundLuma : backgroundPixels[pixelIndex]);
       if (
         difference > thresholdLuma ||
-        (difference < -thresholdLuma && pixels[pixelIndex] > gain * scene.shadowLuma)
+        (difference < -thresholdLuma && pixels[pixelIndex] > gain * shadowLuma)
       ) {
         const cellIndex = (columnIndex + PADDING_CELLS) * COLUMN_STRIDE + CENTER_ROW + row;
         changes[cellIndex] = Math.min(

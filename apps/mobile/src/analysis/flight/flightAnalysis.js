@@ -1,110 +1,23 @@
 /**
- * Measures a putt from the stored frames. The work is a queue of small tasks, of which each frame
- * runs a few, because a long call in the frame processor would drop frames from the recording.
+ * Measures a putt from the stored frames, as a queue of tasks. This half finds which of the moving
+ * things is the ball; `trackRefinement.js` then follows it precisely.
  */
 
 import { computeMean, computeQuantile } from '../math/statistics';
-import {
-  estimateExposureMs,
-  isStreaked,
-  locateMatchedBall,
-  locatePredictedBall,
-} from './ballLocation';
-import { getPathCircle, isCircleInView } from './ballPath';
+import { listBlurs } from './ballLocation';
 import { createPuttScene } from './changeMap';
 import { findMovingBlobs } from './movingBlobs';
-import { getRollDistanceM } from './rollModel';
-import { fitTrack } from './trackFit';
+import { addTask } from './taskQueue';
 import { createHypothesis, selectDistinctHypotheses } from './trackHypotheses';
-import { evaluateTrack } from './trackValidation';
-
-// Task costs, in thousandths of the time that Hermes takes to read one 720p frame.
-const FRAME_BUDGET = 62;
-const SCENE_COST = 25;
-const SCAN_COST = 40;
-const HYPOTHESIS_COST = 5;
-const EXPOSURE_COST = 12;
-const LOCATE_COST = 31;
-const RELOCATE_COST = 20;
-const FIT_COST = 20;
+import { planLocation, planRefinement } from './trackRefinement';
 
 const ANCHOR_FRAME_INDEXES = [1, 2, 4, 8];
 const MAX_CANDIDATE_COUNT = 3;
 const MIN_RIVAL_SCORE_RATIO = 0.35;
+const MIN_RIVAL_SPEED_RATIO = 1.2;
+const ROUND_TRIAL_WEIGHT = 0.2;
 const TRIAL_MATCH_COUNT = 2;
 const BASE_TRIAL_WEIGHT = 0.05;
-const REST_WEIGHT = 1;
-const STREAK_REST_WEIGHT = 0.02;
-
-function addTask(analysis, cost, run) {
-  'worklet';
-
-  analysis.tasks.push({ cost, run });
-}
-
-function fitCandidate(analysis, candidate, observations, startRoll) {
-  'worklet';
-
-  const points = observations
-    .filter(point => point !== null)
-    .sort((a, b) => a.timestampMs - b.timestampMs);
-  const restWeight = candidate.blur.isStreak ? STREAK_REST_WEIGHT : REST_WEIGHT;
-  return fitTrack(analysis.scene, points, restWeight, startRoll);
-}
-
-function finishAnalysis(analysis, track) {
-  'worklet';
-
-  analysis.outcome =
-    track === null ? { type: 'trackLost' } : evaluateTrack(analysis.scene, track, analysis.timing);
-}
-
-/** Looks again, at the fitted position, in the frames that gave no usable observation. */
-function planGapFilling(analysis, candidate, track) {
-  'worklet';
-
-  const { scene } = analysis;
-  const { path, roll } = track;
-  const observations = track.inliers.filter(point => point.timestampMs > roll.impactMs);
-  analysis.history
-    .map(image => ({ image, blobs: [] }))
-    .concat(analysis.frames)
-    .forEach(({ image, blobs }) => {
-      const { timestampMs } = image;
-      const circle = getPathCircle(path, getRollDistanceM(roll, timestampMs));
-      const isObserved = observations.some(point => point.timestampMs === timestampMs);
-      if (
-        isObserved ||
-        timestampMs <= roll.impactMs ||
-        !isCircleInView(scene.groundFrame.camera, circle)
-      ) {
-        return;
-      }
-      const match = {
-        image,
-        blob: { x: circle.x, y: circle.y, gain: blobs[0]?.gain ?? 1 },
-        radiusPx: circle.radiusPx,
-        pxPerMs: (circle.pxPerM * roll.launchSpeedMps) / 1000,
-      };
-      addTask(analysis, RELOCATE_COST, () =>
-        observations.push(locatePredictedBall(scene, path, match, candidate.blur)),
-      );
-    });
-  addTask(analysis, FIT_COST, () =>
-    finishAnalysis(analysis, fitCandidate(analysis, candidate, observations, roll)),
-  );
-}
-
-function planLocation(analysis, candidate, matches) {
-  'worklet';
-
-  const { path } = candidate.hypothesis;
-  matches.forEach(match =>
-    addTask(analysis, LOCATE_COST, () =>
-      candidate.observations.push(locateMatchedBall(analysis.scene, path, match, candidate.blur)),
-    ),
-  );
-}
 
 /** The ball is the roundest of the moving things, and faster than the putter behind it. */
 function rankCandidate({ hypothesis, observations }) {
@@ -114,60 +27,64 @@ function rankCandidate({ hypothesis, observations }) {
   return hypothesis.score * (BASE_TRIAL_WEIGHT + weight) * hypothesis.roll.launchSpeedMps;
 }
 
-function planTracking(analysis, candidates) {
+/** Locates the ball of each hypothesis in its last frames, where the putter is farthest behind. */
+function planTrials(analysis, hypotheses, onFinish) {
   'worklet';
 
-  const candidate = candidates.reduce((best, other) =>
-    rankCandidate(other) > rankCandidate(best) ? other : best,
+  const { scene, tasks, timing } = analysis;
+  const candidates = [];
+  hypotheses.forEach(hypothesis =>
+    addTask(tasks, 'exposure', () =>
+      listBlurs(scene, hypothesis, timing.intervalMs).forEach(blur =>
+        candidates.push({ hypothesis, blur, pendingMatches: hypothesis.matches, observations: [] }),
+      ),
+    ),
   );
-  planLocation(analysis, candidate, candidate.hypothesis.matches.slice(0, -TRIAL_MATCH_COUNT));
-  addTask(analysis, FIT_COST, () => {
-    const track = fitCandidate(
-      analysis,
-      candidate,
-      candidate.observations,
-      candidate.hypothesis.roll,
+  addTask(tasks, 'plan', () => {
+    candidates.forEach(candidate =>
+      planLocation(analysis, candidate, candidate.pendingMatches.slice(-TRIAL_MATCH_COUNT)),
     );
-    if (track === null || candidate.blur.isStreak) {
-      finishAnalysis(analysis, track);
-    } else {
-      planGapFilling(analysis, candidate, track);
-    }
+    addTask(tasks, 'plan', () => onFinish(candidates));
   });
 }
 
-/** Tries each leading hypothesis on its last frames, where ball and putter are farthest apart. */
-function planTrials(analysis, hypotheses) {
+/** Tries the best hypothesis, and its rivals unless it is clearly round and none is faster. */
+function planSelection(analysis, hypotheses) {
   'worklet';
 
-  const leaders = selectDistinctHypotheses(hypotheses.filter(Boolean), MAX_CANDIDATE_COUNT);
-  if (leaders.length === 0) {
-    finishAnalysis(analysis, null);
+  const [leader, ...others] = selectDistinctHypotheses(
+    hypotheses.filter(Boolean),
+    MAX_CANDIDATE_COUNT,
+  );
+  if (!leader) {
+    analysis.outcome = { type: 'trackLost' };
     return;
   }
-  const candidates = leaders
-    .filter(hypothesis => hypothesis.score >= MIN_RIVAL_SCORE_RATIO * leaders[0].score)
-    .map(hypothesis => ({ hypothesis, blur: null, observations: [] }));
-  candidates.forEach(candidate => {
-    addTask(analysis, EXPOSURE_COST, () => {
-      const exposureMs = estimateExposureMs(
-        analysis.scene,
-        candidate.hypothesis,
-        analysis.timing.intervalMs,
-      );
-      candidate.blur = { exposureMs, isStreak: isStreaked(candidate.hypothesis, exposureMs) };
+  planTrials(analysis, [leader], leaders => {
+    const isRound = leaders[0].observations.every(point => point?.weight >= ROUND_TRIAL_WEIGHT);
+    const minSpeedMps = isRound ? MIN_RIVAL_SPEED_RATIO * leader.roll.launchSpeedMps : 0;
+    const rivals = others.filter(
+      ({ score, roll }) =>
+        score >= MIN_RIVAL_SCORE_RATIO * leader.score && roll.launchSpeedMps >= minSpeedMps,
+    );
+    planTrials(analysis, rivals, candidates => {
+      const ranking = leaders
+        .concat(candidates)
+        .sort((a, b) => rankCandidate(b) - rankCandidate(a));
+      planRefinement(analysis, ranking[0]);
     });
-    planLocation(analysis, candidate, candidate.hypothesis.matches.slice(-TRIAL_MATCH_COUNT));
   });
-  addTask(analysis, 0, () => planTracking(analysis, candidates));
 }
 
-/** `history` holds the last frames before the ball was missed. */
+/**
+ * Run `analysis.tasks` with `runTasks` until `analysis.outcome` is a result of `evaluateTrack` or
+ * `{type: 'trackLost'}`. `history` holds the last frames before the ball was missed.
+ */
 export function createFlightAnalysis(groundFrame, ball, background, history) {
   'worklet';
 
   const analysis = { tasks: [], scene: null, history, frames: [], timing: null, outcome: null };
-  addTask(analysis, SCENE_COST, () => {
+  addTask(analysis.tasks, 'scene', () => {
     analysis.scene = createPuttScene(groundFrame, ball, background);
   });
   return analysis;
@@ -177,7 +94,7 @@ export function createFlightAnalysis(groundFrame, ball, background, history) {
 export function addFlightImage(analysis, image) {
   'worklet';
 
-  addTask(analysis, SCAN_COST, () => {
+  addTask(analysis.tasks, 'blobs', () => {
     analysis.frames.push({ image, blobs: findMovingBlobs(analysis.scene, image) });
   });
 }
@@ -186,7 +103,7 @@ export function addFlightImage(analysis, image) {
 export function endFlightImages(analysis, flightTimesMs) {
   'worklet';
 
-  addTask(analysis, 0, () => {
+  addTask(analysis.tasks, 'plan', () => {
     const { scene, frames, history } = analysis;
     const intervalsMs = flightTimesMs
       .slice(1)
@@ -204,26 +121,13 @@ export function endFlightImages(analysis, flightTimesMs) {
       .filter((_, index) => ANCHOR_FRAME_INDEXES.includes(index) || index === frames.length - 1)
       .forEach(({ image, blobs }) =>
         blobs.forEach(blob =>
-          addTask(analysis, HYPOTHESIS_COST, () =>
+          addTask(analysis.tasks, 'hypothesis', () =>
             hypotheses.push(
               createHypothesis(scene, frames, blob, image.timestampMs, analysis.timing),
             ),
           ),
         ),
       );
-    addTask(analysis, HYPOTHESIS_COST, () => planTrials(analysis, hypotheses));
+    addTask(analysis.tasks, 'hypothesis', () => planSelection(analysis, hypotheses));
   });
-}
-
-/** Runs one frame's share of the tasks. The last one sets `analysis.outcome`. */
-export function stepFlightAnalysis(analysis) {
-  'worklet';
-
-  const { tasks } = analysis;
-  let budget = FRAME_BUDGET;
-  while (tasks.length > 0 && tasks[0].cost <= budget) {
-    const task = tasks.shift();
-    budget -= task.cost;
-    task.run();
-  }
 }

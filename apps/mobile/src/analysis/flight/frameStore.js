@@ -7,7 +7,7 @@
 import { copyRows } from '../image/lumaImage';
 
 const BACKGROUND_INTERVAL_MS = 200;
-const HISTORY_COUNT = 6;
+const HISTORY_COUNT = 8;
 const HISTORY_RADII = 2.5;
 
 // One more than the speed needs, because the ball can blur in the frame before impact.

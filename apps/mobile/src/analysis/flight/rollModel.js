@@ -16,21 +16,26 @@ const TYPICAL_SKID_MPS2 = 3;
 const SKID_SPREAD_MPS2 = 2;
 const ITERATION_COUNT = 3;
 
-/** Returns the distance lost after `elapsedS` per unit of skid deceleration. */
-function getLossFactor(roll, elapsedS) {
+/** Returns the distance lost by each of `timesMs`, per unit of skid deceleration. */
+function getLossFactors(roll, timesMs) {
   'worklet';
 
-  const { launchSpeedMps, skidMps2 } = roll;
+  const { impactMs, launchSpeedMps, skidMps2 } = roll;
   const skidS = skidMps2 > 0 ? (SKID_SPEED_LOSS * launchSpeedMps) / skidMps2 : Infinity;
-  const rollingS = Math.max(0, elapsedS - skidS);
-  return (elapsedS * elapsedS - (1 - ROLL_TO_SKID_DECELERATION) * rollingS * rollingS) / 2;
+  return timesMs.map(timeMs => {
+    const elapsedS = (timeMs - impactMs) / 1000;
+    const rollingS = Math.max(0, elapsedS - skidS);
+    return (elapsedS * elapsedS - (1 - ROLL_TO_SKID_DECELERATION) * rollingS * rollingS) / 2;
+  });
 }
 
-export function getRollDistanceM(roll, timestampMs) {
+export function getRollDistancesM(roll, timesMs) {
   'worklet';
 
-  const elapsedS = (timestampMs - roll.impactMs) / 1000;
-  return roll.launchSpeedMps * elapsedS - roll.skidMps2 * getLossFactor(roll, elapsedS);
+  const { impactMs, launchSpeedMps, skidMps2 } = roll;
+  return getLossFactors(roll, timesMs).map(
+    (loss, index) => (launchSpeedMps * (timesMs[index] - impactMs)) / 1000 - skidMps2 * loss,
+  );
 }
 
 /** Returns how far a ball launched at `launchSpeedMps` travels on a typical green. */
@@ -49,7 +54,7 @@ export function createTypicalRoll(impactMs, timestampMs, distanceM) {
   const elapsedS = (timestampMs - impactMs) / 1000;
   const roll = { impactMs, launchSpeedMps: distanceM / elapsedS, skidMps2: TYPICAL_SKID_MPS2 };
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration += 1) {
-    roll.launchSpeedMps += (distanceM - getRollDistanceM(roll, timestampMs)) / elapsedS;
+    roll.launchSpeedMps += (distanceM - getRollDistancesM(roll, [timestampMs])[0]) / elapsedS;
   }
   return roll;
 }
@@ -58,13 +63,17 @@ export function createTypicalRoll(impactMs, timestampMs, distanceM) {
 function refineRoll(roll, samples) {
   'worklet';
 
+  const lossFactors = getLossFactors(
+    roll,
+    samples.map(sample => sample.timestampMs),
+  );
   const priorWeight = 1 / (SKID_SPREAD_MPS2 * SKID_SPREAD_MPS2);
   const matrix = [0, 0, 0, 0, 0, priorWeight];
   const vector = [0, 0, priorWeight * TYPICAL_SKID_MPS2];
   for (let index = 0; index < samples.length; index += 1) {
     const { timestampMs, distanceM, weight } = samples[index];
     const elapsedS = (timestampMs - roll.impactMs) / 1000;
-    const loss = -getLossFactor(roll, elapsedS);
+    const loss = -lossFactors[index];
     matrix[0] += weight;
     matrix[1] += weight * elapsedS;
     matrix[2] += weight * loss;

@@ -6,7 +6,8 @@ const SAMPLES_PER_RADIUS = 6;
 const ALONG_BAND_RADII = 0.5;
 // The mean length of a sharp ball within that band.
 const BAND_CHORD_RADII = 1.9;
-const BAND_SAMPLE_COUNT = 5;
+const BAND_SAMPLE_COUNT = 9;
+const MIN_CONTRAST_LUMA = 6;
 const LEAD_RADII = 3.5;
 const SIDE_RADII = 2.2;
 const MAX_BLUR_RADII = 12;
@@ -17,8 +18,9 @@ const MIN_WIDTH_RADII = 1.1;
 const MAX_WIDTH_RADII = 2.7;
 
 /**
- * Returns the difference from the background along a line through `center`, from `band.fromPx` to
- * `band.toPx`, averaged over `band.halfWidthPx` on both sides. Shadows do not count.
+ * Returns the ball's opacity along a line through `center`, from `band.fromPx` to `band.toPx`. Each
+ * value is a least-squares estimate from `band.halfWidthPx` on both sides: how far the pixels moved
+ * from the background's luma toward the ball's. A shadow moves them the other way.
  */
 function sampleProfile(scene, match, center, band) {
   'worklet';
@@ -27,29 +29,29 @@ function sampleProfile(scene, match, center, band) {
   const { unitX, unitY, fromPx, toPx } = band;
   const { gain } = match.blob;
   const backgroundPixels = scene.background.pixels;
-  const shadowLuma = gain * scene.shadowLuma;
+  const ballLuma = gain * scene.ballLuma;
   const sampleCount = BAND_SAMPLE_COUNT;
   const acrossX = (-2 * band.halfWidthPx * unitY) / (sampleCount - 1);
   const acrossY = (2 * band.halfWidthPx * unitX) / (sampleCount - 1);
+  const minEnergy = sampleCount * MIN_CONTRAST_LUMA ** 2;
   const profile = [];
   for (let alongPx = fromPx; alongPx <= toPx; alongPx += match.radiusPx / SAMPLES_PER_RADIUS) {
     let x = center.x + alongPx * unitX + band.halfWidthPx * unitY;
     let y = center.y + alongPx * unitY - band.halfWidthPx * unitX;
-    let sum = 0;
+    let product = 0;
+    let energy = minEnergy;
     for (let index = 0; index < sampleCount; index += 1) {
       if (x >= 0 && x < width && y >= 0 && y < bottom) {
         const pixelIndex = offset + (y | 0) * rowStride + (x | 0);
-        const difference = pixels[pixelIndex] - gain * backgroundPixels[pixelIndex];
-        if (difference > 0) {
-          sum += difference;
-        } else if (pixels[pixelIndex] > shadowLuma) {
-          sum -= difference;
-        }
+        const groundLuma = gain * backgroundPixels[pixelIndex];
+        const contrastLuma = ballLuma - groundLuma;
+        product += (pixels[pixelIndex] - groundLuma) * contrastLuma;
+        energy += contrastLuma * contrastLuma;
       }
       x += acrossX;
       y += acrossY;
     }
-    profile.push(sum);
+    profile.push(Math.max(0, product / energy));
   }
   return profile;
 }

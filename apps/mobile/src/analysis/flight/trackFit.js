@@ -5,13 +5,14 @@
  * @property {import('./ballPath').BallPath} path
  * @property {import('./rollModel').Roll} roll
  * @property {import('./ballLocation').Observation[]} inliers
+ * @property {number} impactMs
  * @property {number} lateralNoisePx Robust standard deviation across the path.
  * @property {number} alongNoisePx The same along it.
  */
 
 import { computeQuantile } from '../math/statistics';
-import { createBallPath, getPathCircle, getPathDistanceM } from './ballPath';
-import { fitRoll, getRollDistanceM } from './rollModel';
+import { createBallPath, getPathCircles, getPathDistancesM } from './ballPath';
+import { fitRoll, getRollDistancesM } from './rollModel';
 import { MIN_TRACK_FRAME_COUNT } from './trackHypotheses';
 
 const ITERATION_COUNT = 4;
@@ -74,18 +75,20 @@ function refineTrack(scene, observations, restWeight, previous) {
   if (path === null) {
     return null;
   }
-  const samples = observations.map((point, index) => {
-    const distanceM = getPathDistanceM(path, point);
-    const { pxPerM } = getPathCircle(path, distanceM);
-    const weight = weights[index] * (pxPerM / previous.alongNoisePx) ** 2;
-    return { timestampMs: point.timestampMs, distanceM, pxPerM, weight };
-  });
+  const distancesM = getPathDistancesM(path, observations);
+  const scales = getPathCircles(path, distancesM).map(circle => circle.pxPerM);
+  const timesMs = observations.map(point => point.timestampMs);
+  const samples = timesMs.map((timestampMs, index) => ({
+    timestampMs,
+    distanceM: distancesM[index],
+    weight: weights[index] * (scales[index] / previous.alongNoisePx) ** 2,
+  }));
   const roll = fitRoll(samples, previous.roll);
   if (roll === null) {
     return null;
   }
-  const alongsPx = samples.map(
-    sample => sample.pxPerM * (sample.distanceM - getRollDistanceM(roll, sample.timestampMs)),
+  const alongsPx = getRollDistancesM(roll, timesMs).map(
+    (distanceM, index) => scales[index] * (distancesM[index] - distanceM),
   );
   const lateralsPx = observations.map(
     point => (point.y - path.y) * path.unitX - (point.x - path.x) * path.unitY,
@@ -102,7 +105,17 @@ function refineTrack(scene, observations, restWeight, previous) {
       : Math.max(0, 1 - (sigmas / OUTLIER_SIGMAS) ** 2);
   });
   const inliers = observations.filter((_, index) => closenesses[index] >= MIN_INLIER_CLOSENESS);
-  return { path, roll, inliers, closenesses, alongNoisePx, lateralNoisePx, alongsPx, lateralsPx };
+  return { path, roll, inliers, closenesses, alongNoisePx, lateralNoisePx };
+}
+
+/** Uneven timestamps can put the roll's start after a frame in which the ball has already moved. */
+function findImpactMs({ path, roll, inliers }) {
+  'worklet';
+
+  const { timestampMs } = inliers[0];
+  const distanceM = getPathDistancesM(path, inliers)[0];
+  const isContradicted = timestampMs <= roll.impactMs && distanceM > 0;
+  return isContradicted ? timestampMs - (1000 * distanceM) / roll.launchSpeedMps : roll.impactMs;
 }
 
 /**
@@ -120,5 +133,7 @@ export function fitTrack(scene, observations, restWeight, startRoll) {
   for (let iteration = 0; iteration < ITERATION_COUNT && track !== null; iteration += 1) {
     track = refineTrack(scene, observations, restWeight, track);
   }
-  return track !== null && track.inliers.length >= MIN_TRACK_FRAME_COUNT ? track : null;
+  return track !== null && track.inliers.length >= MIN_TRACK_FRAME_COUNT
+    ? { ...track, impactMs: findImpactMs(track) }
+    : null;
 }

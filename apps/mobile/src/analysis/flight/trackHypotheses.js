@@ -10,8 +10,8 @@
  *   matches: Match[],   score: number}} Hypothesis
  */
 
-import { createBallPath, getPathCircle, getPathDistanceM, isCircleInView } from './ballPath';
-import { createTypicalRoll, getRollDistanceM } from './rollModel';
+import { createBallPath, getPathCircles, getPathDistancesM } from './ballPath';
+import { createTypicalRoll, getRollDistancesM } from './rollModel';
 
 export const MIN_TRACK_FRAME_COUNT = 3;
 
@@ -26,17 +26,19 @@ const ALONG_TOLERANCE_FRAMES = 0.45;
 // Favours long tracks without ruling out a ball that leaves the view early.
 const SCORE_PRIOR_FRAME_COUNT = 1.5;
 
-function scoreRoll(camera, frames, path, roll, intervalMs) {
+function scoreRoll(frames, path, roll, intervalMs) {
   'worklet';
 
   const { unitX, unitY } = path;
+  const timesMs = frames.map(frame => frame.image.timestampMs);
+  const circles = getPathCircles(path, getRollDistancesM(roll, timesMs));
   const matches = [];
   let scoreSum = 0;
   let inViewCount = 0;
   for (let index = 0; index < frames.length; index += 1) {
     const { image, blobs } = frames[index];
-    const circle = getPathCircle(path, getRollDistanceM(roll, image.timestampMs));
-    if (!isCircleInView(camera, circle)) {
+    const circle = circles[index];
+    if (!circle.isInView) {
       break;
     }
     inViewCount += 1;
@@ -68,11 +70,11 @@ function scoreRoll(camera, frames, path, roll, intervalMs) {
 export function createHypothesis(scene, frames, blob, timestampMs, timing) {
   'worklet';
 
-  const { ball, groundFrame } = scene;
+  const { ball } = scene;
   const { restMs, departureMs, intervalMs } = timing;
   const directionRad = Math.atan2(blob.y - ball.y, blob.x - ball.x);
   const path = createBallPath(scene, ball, Math.cos(directionRad), Math.sin(directionRad));
-  const distanceM = path === null ? 0 : getPathDistanceM(path, blob);
+  const distanceM = path === null ? 0 : getPathDistancesM(path, [blob])[0];
   if (!(distanceM > 0) || Math.abs(path.angleDeg) > MAX_ROUGH_ANGLE_DEG) {
     return null;
   }
@@ -81,7 +83,7 @@ export function createHypothesis(scene, frames, blob, timestampMs, timing) {
     const leadFrames = FIRST_IMPACT_LEAD_FRAMES + index * IMPACT_LEAD_STEP_FRAMES;
     const impactMs = departureMs - leadFrames * (departureMs - restMs);
     const roll = createTypicalRoll(impactMs, timestampMs, distanceM);
-    const hypothesis = scoreRoll(groundFrame.camera, frames, path, roll, intervalMs);
+    const hypothesis = scoreRoll(frames, path, roll, intervalMs);
     if (best === null || hypothesis.score > best.score) {
       best = hypothesis;
     }

@@ -2,10 +2,10 @@
 
 import { BALL_RADIUS_M, DEGREES_PER_RADIAN } from '../geometry/cameraModel';
 import { mapPixelToGround } from '../geometry/groundFrame';
-import { computeMean } from '../math/statistics';
-import { getPathCircle, getPathDistanceM, isCircleInView } from './ballPath';
+import { computeMean, computeQuantile } from '../math/statistics';
+import { getPathCircles, getPathDistancesM } from './ballPath';
 import { MAX_START_ANGLE_DEG } from './corridor';
-import { estimateTravelM, getRollDistanceM } from './rollModel';
+import { estimateTravelM, getRollDistancesM } from './rollModel';
 import { MIN_TRACK_FRAME_COUNT } from './trackHypotheses';
 
 const SPEED_FRAME_COUNT = 10;
@@ -13,9 +13,14 @@ const MIN_TRAVEL_M = 0.05;
 const MAX_SPEED_MPS = 8;
 // A ball that gains this share of its speed is being pushed or carried.
 const MAX_SPEED_GAIN = 0.25;
+// The resting radius scales the speed, and a shorter arc does not determine it.
+const MIN_REST_SUPPORT = 0.42;
 const MIN_SEEN_FRACTION = 0.5;
 const MAX_START_OFFSET_RADII = 0.6;
-const MAX_SPEED_ERROR = 0.05;
+// Standard errors of the speed: from the positions' jitter, and from their distance to the roll,
+// which a bouncing ball or uneven timestamps also raise.
+const MAX_JITTER_SPEED_ERROR = 0.04;
+const MAX_MODEL_SPEED_ERROR = 0.08;
 const MAX_ANGLE_ERROR_DEG = 1;
 
 function fitSlope(xs, ys) {
@@ -24,6 +29,23 @@ function fitSlope(xs, ys) {
   const meanX = computeMean(xs);
   const covariance = computeMean(xs.map((x, index) => (x - meanX) * ys[index]));
   return covariance / computeMean(xs.map(x => (x - meanX) ** 2));
+}
+
+/** Returns the median distance of a point from where its two neighbours put it. */
+function measureJitterPx(points) {
+  'worklet';
+
+  const distancesPx = points.slice(1, -1).map((point, index) => {
+    const before = points[index];
+    const after = points[index + 2];
+    const share =
+      (point.timestampMs - before.timestampMs) / (after.timestampMs - before.timestampMs);
+    return Math.hypot(
+      before.x + share * (after.x - before.x) - point.x,
+      before.y + share * (after.y - before.y) - point.y,
+    );
+  });
+  return computeQuantile(distancesPx, 0.5);
 }
 
 /** Returns whether the scatter of the observations leaves speed and angle well determined. */
@@ -35,8 +57,7 @@ function isPrecise(scene, track) {
   const last = inliers[inliers.length - 1];
   // The standard error of a slope over n evenly spread points is sigma * sqrt(12 / n) / span.
   const errorFactor = Math.sqrt(12 / inliers.length);
-  const speedError =
-    (errorFactor * track.alongNoisePx) / Math.hypot(last.x - first.x, last.y - first.y);
+  const speedErrorPerPx = errorFactor / Math.hypot(last.x - first.x, last.y - first.y);
   const lateralPx = errorFactor * track.lateralNoisePx;
   const end = mapPixelToGround(scene.groundFrame, last.x, last.y, BALL_RADIUS_M);
   const shiftedEnd = mapPixelToGround(
@@ -48,9 +69,13 @@ function isPrecise(scene, track) {
   if (end === null || shiftedEnd === null) {
     return false;
   }
-  const spanM = getPathDistanceM(path, last) - getPathDistanceM(path, first);
-  const angleErrorDeg = DEGREES_PER_RADIAN * Math.abs((shiftedEnd[1] - end[1]) / spanM);
-  return speedError <= MAX_SPEED_ERROR && angleErrorDeg <= MAX_ANGLE_ERROR_DEG;
+  const [firstM, lastM] = getPathDistancesM(path, [first, last]);
+  const angleErrorDeg = DEGREES_PER_RADIAN * Math.abs((shiftedEnd[1] - end[1]) / (lastM - firstM));
+  return (
+    speedErrorPerPx * measureJitterPx(inliers) <= MAX_JITTER_SPEED_ERROR &&
+    speedErrorPerPx * track.alongNoisePx <= MAX_MODEL_SPEED_ERROR &&
+    angleErrorDeg <= MAX_ANGLE_ERROR_DEG
+  );
 }
 
 /** Returns whether the track passes the resting position about when the ball was last seen there. */
@@ -76,6 +101,32 @@ function isPushed(track) {
   return -roll.skidMps2 * durationS > MAX_SPEED_GAIN * roll.launchSpeedMps;
 }
 
+/** Returns the fitted ball at those of `timesMs` when it has been struck and is in view. */
+function listVisibleBalls({ path, roll, impactMs }, timesMs) {
+  'worklet';
+
+  return getPathCircles(path, getRollDistancesM(roll, timesMs)).flatMap(
+    ({ x, y, radiusPx, isInView }, index) =>
+      isInView && timesMs[index] >= impactMs
+        ? [{ x, y, radiusPx, timestampMs: timesMs[index] }]
+        : [],
+  );
+}
+
+/** Returns the least-squares speed over the first frames; NaN when too few show the ball. */
+function measureSpeedMps(track, frameTimesMs) {
+  'worklet';
+
+  // The fitted position stands in for a frame in which the putter hid the ball.
+  const balls = listVisibleBalls(track, frameTimesMs)
+    .slice(0, SPEED_FRAME_COUNT)
+    .map(ball => track.inliers.find(point => point.timestampMs === ball.timestampMs) ?? ball);
+  const timesS = balls.map(ball => (ball.timestampMs - track.impactMs) / 1000);
+  return balls.length < MIN_TRACK_FRAME_COUNT
+    ? NaN
+    : fitSlope(timesS, getPathDistancesM(track.path, balls));
+}
+
 /**
  * @param {{restMs: number, departureMs: number, intervalMs: number, frameTimesMs: number[],
  *   storedTimesMs: number[]}} timing The last frame with the ball at rest, the first without it,
@@ -86,46 +137,29 @@ function isPushed(track) {
 export function evaluateTrack(scene, track, timing) {
   'worklet';
 
-  const { path, roll, inliers } = track;
+  const { path, roll, inliers, impactMs } = track;
   if (isPushed(track)) {
     return { type: 'notStruck' };
   }
   if (estimateTravelM(roll.launchSpeedMps) < MIN_TRAVEL_M) {
     return { type: 'shortTravel' };
   }
-  const getCircle = timestampMs => getPathCircle(path, getRollDistanceM(roll, timestampMs));
-  const isInView = timestampMs =>
-    timestampMs > roll.impactMs && isCircleInView(scene.groundFrame.camera, getCircle(timestampMs));
-  const speedTimesMs = timing.frameTimesMs
-    .filter(timestampMs => timestampMs > roll.impactMs)
-    .slice(0, SPEED_FRAME_COUNT)
-    .filter(isInView);
-  // The roll stands in for a frame in which the putter hid the ball.
-  const distancesM = speedTimesMs.map(timestampMs => {
-    const observation = inliers.find(point => point.timestampMs === timestampMs);
-    return observation ? getPathDistanceM(path, observation) : getRollDistanceM(roll, timestampMs);
-  });
-  const speedMps = 1000 * fitSlope(speedTimesMs, distancesM);
+  const speedMps = measureSpeedMps(track, timing.frameTimesMs);
   const isPlausible =
-    speedTimesMs.length >= MIN_TRACK_FRAME_COUNT &&
+    scene.ball.support >= MIN_REST_SUPPORT &&
     speedMps > 0 &&
     speedMps <= MAX_SPEED_MPS &&
     Math.abs(path.angleDeg) <= MAX_START_ANGLE_DEG &&
-    inliers.length >= MIN_SEEN_FRACTION * timing.storedTimesMs.filter(isInView).length &&
+    inliers.length >= MIN_SEEN_FRACTION * listVisibleBalls(track, timing.storedTimesMs).length &&
     startsAtRest(scene, track, timing) &&
     isPrecise(scene, track);
   if (!isPlausible) {
     return { type: 'implausibleTrack' };
   }
-  const ballPath = [roll.impactMs]
-    .concat(inliers.map(point => point.timestampMs).filter(isInView))
-    .map(timestampMs => {
-      const { x, y, radiusPx } = getCircle(timestampMs);
-      return { x, y, radiusPx, timestampMs };
-    });
+  const ballPath = listVisibleBalls(track, [impactMs].concat(timing.storedTimesMs));
   return {
     type: 'measured',
-    impactMs: roll.impactMs,
+    impactMs,
     speedMps,
     startAngleDeg: path.angleDeg,
     ballPath,

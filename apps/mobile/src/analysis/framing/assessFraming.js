@@ -76,17 +76,21 @@ export function assessFraming(framing) {
   const { camera, ball, line, isSteady } = framing;
   const groundFrame = ball && line && aimGroundFrame(camera, line, ball);
   const slopeError = groundFrame && estimateTiltError(groundFrame, line, ball, TYPICAL_GREEN_SLOPE);
+  const light = checkLight(framing);
   return {
     checks: {
       ballSize: ball ? checkBallSize(ball) : UNKNOWN,
-      light: checkLight(framing),
+      light,
       steadiness: createCheck({ phoneShaking: !isSteady }),
       viewingAngle: ball ? checkViewingAngle(framing, slopeError) : UNKNOWN,
       travelRoom: groundFrame ? checkTravelRoom(groundFrame) : UNKNOWN,
       target: groundFrame ? checkTarget(groundFrame, line) : UNKNOWN,
     },
     accuracy: groundFrame
-      ? { ...estimateAccuracy(groundFrame, line, ball), slopeSpeedPct: slopeError.speedPct }
+      ? {
+          ...estimateAccuracy(groundFrame, line, ball, light.isOk),
+          slopeSpeedPct: slopeError.speedPct,
+        }
       : null,
   };
 }

@@ -6,8 +6,9 @@ import { aimGroundFrame } from '../geometry/targetLine';
 import { addScaled, normalizeVector } from '../geometry/vector';
 
 const TRACK_LENGTH_M = 0.25;
-const RADIUS_ERROR_PX = 0.25;
+const RADIUS_ERROR_PX = 0.35;
 const POSITION_ERROR_PX = 0.35;
+const POOR_LIGHT_ERROR_FACTOR = 2.5;
 const GRAVITY_ERROR_RAD = 0.25 / DEGREES_PER_RADIAN;
 const UNMEASURABLE = { speedPct: 100, angleDeg: 90 };
 
@@ -50,16 +51,17 @@ export function estimateTiltError(groundFrame, line, ball, tiltRad) {
 }
 
 /** Returns the `{speedPct, angleDeg}` that about nine putts in ten stay within on level ground. */
-export function estimateAccuracy(groundFrame, line, ball) {
+export function estimateAccuracy(groundFrame, line, ball, hasGoodLight) {
   const endPixel = getEndPixel(groundFrame);
   if (!endPixel) {
     return UNMEASURABLE;
   }
   const [x, y] = endPixel;
+  const factor = hasGoodLight ? 1 : POOR_LIGHT_ERROR_FACTOR;
   return combineErrors([
-    { speedPct: (100 * RADIUS_ERROR_PX) / ball.radiusPx, angleDeg: 0 },
-    measureError(groundFrame.camera, line, ball, [x + POSITION_ERROR_PX, y]),
-    measureError(groundFrame.camera, line, ball, [x, y + POSITION_ERROR_PX]),
+    { speedPct: (100 * factor * RADIUS_ERROR_PX) / ball.radiusPx, angleDeg: 0 },
+    measureError(groundFrame.camera, line, ball, [x + factor * POSITION_ERROR_PX, y]),
+    measureError(groundFrame.camera, line, ball, [x, y + factor * POSITION_ERROR_PX]),
     estimateTiltError(groundFrame, line, ball, GRAVITY_ERROR_RAD),
   ]);
 }

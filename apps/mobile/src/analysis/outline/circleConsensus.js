@@ -3,14 +3,17 @@
  * the sunlit half and the ball's shadow each form a false one, in which a local fit would stay.
  */
 
-const TRIPLE_COUNT = 24;
+const TRIPLE_COUNT = 26;
 // As fractions of the edges. A narrow triple can avoid a long false part of the outline.
 const WIDE_TRIPLE_SPACING = 0.3;
 const NARROW_TRIPLE_SPACING = 0.2;
 const TOLERANCE_FRACTION = 0.7;
 const MAX_CHANGE_RADII = 0.35;
 
-/** Returns the mean weight per ray of the edges that lie closely on `circle`. */
+/**
+ * Scores `circle` by the weight of the edges that lie closely on it. A larger circle scores more,
+ * because a long arc is less likely to be round by chance.
+ */
 export function scoreCircle(edgeSet, circle) {
   'worklet';
 
@@ -28,7 +31,7 @@ export function scoreCircle(edgeSet, circle) {
       score += edge.weight * (1 - ratio * ratio) * edge.tolerancePx * edge.tolerancePx;
     }
   }
-  return score / rayCount;
+  return (score / rayCount) * Math.sqrt(radiusPx);
 }
 
 function getCircumcircle(a, b, c) {
@@ -48,7 +51,7 @@ function getCircumcircle(a, b, c) {
 export function findConsensusCircle(edgeSet, start) {
   'worklet';
 
-  const edges = edgeSet.edges.filter(edge => edge.rank === 0);
+  const edges = edgeSet.edges.filter(edge => edge.isStrongest);
   const getEdge = fraction => edges[Math.floor(fraction * edges.length) % edges.length];
   let best = start;
   let bestScore = scoreCircle(edgeSet, start);
@@ -61,7 +64,7 @@ export function findConsensusCircle(edgeSet, start) {
       getEdge(first + 2 * spacing),
     );
     const changePx = Math.max(
-      Math.hypot(circle.x, circle.y),
+      Math.hypot(circle.x - start.x, circle.y - start.y),
       Math.abs(circle.radiusPx - start.radiusPx),
     );
     const score = changePx <= MAX_CHANGE_RADII * start.radiusPx ? scoreCircle(edgeSet, circle) : 0;

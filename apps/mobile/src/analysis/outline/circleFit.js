@@ -5,9 +5,14 @@
  * @typedef {object} Edge
  * @property {number} x
  * @property {number} y
+ * @property {number} normalX Outward, with `normalY`.
+ * @property {number} normalY
  * @property {number} weight
  * @property {number} tolerancePx The residual at which the edge loses all weight.
  * @property {number} contrastLuma
+ * @property {boolean} isStrongest On its ray.
+ *
+ * @typedef {{edges: Edge[], rayCount: number}} EdgeSet
  *
  * @typedef {import('./outlineShape').Circle & {support: number, contrastLuma: number}} CircleFit
  *   `support` is the fraction of rays with an edge on the circle; `contrastLuma` is their mean.
@@ -41,7 +46,7 @@ function summarizeFit(edgeSet, x, y, radiusPx) {
 }
 
 /**
- * @param {{edges: Edge[], rayCount: number}} edgeSet
+ * @param {EdgeSet} edgeSet
  * @param {import('./outlineShape').Circle} start
  * @param {number} startToleranceFactor Widens the tolerance in the first iterations.
  * @returns {CircleFit}

@@ -6,48 +6,51 @@ import { getOutlineShape, mapFitToImage } from './outlineShape';
 import { findRayEdges } from './rayEdges';
 
 const ROUGH_START_FACTOR = 3.5;
+const START_FACTOR_PER_REACH_PX = 1.7;
 const CLOSE_START_FACTOR = 1.2;
 
-const FINE_RAY_COUNT = 48;
-const FINE_HALF_LENGTH = 5;
+const FIT_RAY_COUNT = 36;
+const MEASURE_RAY_COUNT = 48;
+const MEASURE_REACH_PX = 2;
 const FINE_STEPS_PER_RADIUS = 26;
 const MEASURE_EXTRA_REACH_RADII = 0.15;
 const MIN_FINE_ALIGNMENT = 0.88;
 
 const COARSE_RAY_COUNT = 24;
-const COARSE_HALF_LENGTH = 9;
+const COARSE_REACH_STEPS = 6;
 const COARSE_STEPS_PER_RADIUS = 9;
 const MIN_COARSE_ALIGNMENT = 0.6;
 const VOTE_TOLERANCE_RADII = 0.3;
 
-function findFineEdges(view, shape, halfLength, peakCount) {
+function findFineEdges(view, shape, rayCount, reachSteps, keepsSecond) {
   'worklet';
 
   const stepPx = Math.max(1, shape.radiusPx / FINE_STEPS_PER_RADIUS);
-  const edges = findRayEdges(view, shape, {
-    rayCount: FINE_RAY_COUNT,
-    halfLength,
+  return findRayEdges(view, shape, {
+    rayCount,
+    reachSteps,
     stepPx,
-    peakCount,
+    keepsSecond,
+    minAlignment: MIN_FINE_ALIGNMENT,
   });
-  return {
-    edges: edges.filter(edge => edge.alignment >= MIN_FINE_ALIGNMENT),
-    rayCount: FINE_RAY_COUNT,
-  };
 }
 
 /**
- * Fits the position of the outline that lies within two pixels of `circle`, keeping its radius.
+ * Fits the position of the outline that lies within about `reachPx` of `circle`, keeping its radius.
  *
  * @returns {import('./circleFit').CircleFit}
  */
-export function fitOutline(view, circle) {
+export function fitOutline(view, circle, reachPx) {
   'worklet';
 
   const shape = getOutlineShape(view.camera, circle);
-  const edgeSet = findFineEdges(view, shape, FINE_HALF_LENGTH, 1);
+  const edgeSet = findFineEdges(view, shape, FIT_RAY_COUNT, reachPx, false);
   const start = { x: 0, y: 0, radiusPx: circle.radiusPx };
-  return mapFitToImage(circle, shape, fitCircle(edgeSet, start, false, ROUGH_START_FACTOR));
+  return mapFitToImage(
+    circle,
+    shape,
+    fitCircle(edgeSet, start, false, START_FACTOR_PER_REACH_PX * reachPx),
+  );
 }
 
 /**
@@ -62,7 +65,13 @@ export function measureOutline(view, circle) {
   const extraSteps = Math.round(
     MEASURE_EXTRA_REACH_RADII * Math.min(circle.radiusPx, FINE_STEPS_PER_RADIUS),
   );
-  const edgeSet = findFineEdges(view, shape, FINE_HALF_LENGTH + extraSteps, 2);
+  const edgeSet = findFineEdges(
+    view,
+    shape,
+    MEASURE_RAY_COUNT,
+    MEASURE_REACH_PX + extraSteps,
+    true,
+  );
   const start = findConsensusCircle(edgeSet, { x: 0, y: 0, radiusPx: circle.radiusPx });
   const fit = fitCircle(edgeSet, start, true, CLOSE_START_FACTOR);
   return { ...mapFitToImage(circle, shape, fit), score: scoreCircle(edgeSet, fit) };
@@ -105,18 +114,22 @@ export function searchOutline(view, circle, isRadiusFree) {
 
   const { camera, image, background } = view;
   const shape = getOutlineShape(camera, circle);
-  const edges = findRayEdges({ camera, image, background, blurPx: [0, 0] }, shape, {
+  const edgeSet = findRayEdges({ camera, image, background, blurPx: [0, 0] }, shape, {
     rayCount: COARSE_RAY_COUNT,
-    halfLength: COARSE_HALF_LENGTH,
+    reachSteps: COARSE_REACH_STEPS,
     stepPx: circle.radiusPx / COARSE_STEPS_PER_RADIUS,
-    peakCount: 2,
-  }).filter(edge => edge.alignment >= MIN_COARSE_ALIGNMENT);
-  const start = voteForCenter(edges, circle.radiusPx);
+    keepsSecond: true,
+    minAlignment: MIN_COARSE_ALIGNMENT,
+  });
   const fit = fitCircle(
-    { edges, rayCount: COARSE_RAY_COUNT },
-    start,
+    edgeSet,
+    voteForCenter(edgeSet.edges, circle.radiusPx),
     isRadiusFree,
     ROUGH_START_FACTOR,
   );
-  return mapFitToImage(circle, shape, fit);
+  // The votes assume the given radius, so a free radius needs a second opinion.
+  const best = isRadiusFree
+    ? fitCircle(edgeSet, findConsensusCircle(edgeSet, fit), true, CLOSE_START_FACTOR)
+    : fit;
+  return mapFitToImage(circle, shape, best);
 }

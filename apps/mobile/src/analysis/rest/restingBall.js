@@ -1,9 +1,11 @@
 /** Watches a resting ball: tells in each frame whether it is still there, and refines its outline. */
 
+import { CONCLUSIVE_SUPPORT, findRoughOutline } from '../detection/ballVerification';
 import { readLumas } from '../image/lumaImage';
 import { computeQuantile } from '../math/statistics';
 import { fitOutline, measureOutline } from '../outline/outlineFit';
 import { getOutlineShape } from '../outline/outlineShape';
+import { createStillView } from '../outline/rayProfiles';
 
 const RIM_PAIR_COUNT = 32;
 const RIM_OFFSET_PX = 1.2;
@@ -13,11 +15,16 @@ const FIT_INTERVAL_MS = 50;
 // Keeps the fit out of most frames at any frame rate.
 const MIN_FRAMES_PER_FIT = 3;
 const MAX_FIT_COUNT = 40;
-const BEST_FIT_FRACTION = 0.3;
+const MIN_BEST_SCORE_RATIO = 0.92;
+const ENCLOSING_SEARCH_PERIOD = 3;
+const ENCLOSING_RADIUS_FACTOR = 1.4;
+const MAX_ENCLOSING_GAP_RADII = 0.25;
 
-const MIN_SUPPORT = 0.22;
-const MAX_SHIFT_PX = 1;
-const MAX_SHIFT_RADII = 0.04;
+// Support that other edges reach by chance is about a third of this.
+const MIN_USUAL_SUPPORT = 0.7;
+const FIT_REACH_PX = 2;
+const MAX_SHIFT_PX = 1.5;
+const MAX_SHIFT_RADII = 0.06;
 
 /** Returns points just inside and just outside the outline, alternately. */
 function listRimPoints(camera, circle) {
@@ -55,10 +62,7 @@ function hasRimChanged(rest, image) {
 function combineBestFits(fits) {
   'worklet';
 
-  const minScore = computeQuantile(
-    fits.map(fit => fit.score),
-    1 - BEST_FIT_FRACTION,
-  );
+  const minScore = MIN_BEST_SCORE_RATIO * Math.max(...fits.map(fit => fit.score));
   const bestFits = fits.filter(fit => fit.score >= minScore);
   const getMedian = field =>
     computeQuantile(
@@ -86,6 +90,8 @@ export function createRestingBall(circle, timestampMs) {
     rimLumas: [],
     foundMs: timestampMs,
     fitMs: timestampMs,
+    enclosingOutline: null,
+    fitCount: 0,
     framesSinceFit: 0,
   };
 }
@@ -98,10 +104,10 @@ export function isBallResting(rest, camera, image, minVisibleFraction) {
     return true;
   }
   const { circle } = rest;
-  const fit = fitOutline({ camera, image, background: null, blurPx: [0, 0] }, circle);
+  const fit = fitOutline(createStillView(camera, image), circle, FIT_REACH_PX);
   const shiftPx = Math.hypot(fit.x - circle.x, fit.y - circle.y);
   if (
-    fit.support < Math.max(MIN_SUPPORT, minVisibleFraction * circle.support) ||
+    fit.support < minVisibleFraction * Math.max(MIN_USUAL_SUPPORT, circle.support) ||
     shiftPx > Math.max(MAX_SHIFT_PX, MAX_SHIFT_RADII * circle.radiusPx)
   ) {
     return false;
@@ -109,6 +115,23 @@ export function isBallResting(rest, camera, image, minVisibleFraction) {
   rest.rimPoints = listRimPoints(camera, circle);
   rest.rimLumas = readLumas(image, rest.rimPoints);
   return true;
+}
+
+/** An incomplete outline may be only the ball's bright part, which shares an arc with the whole. */
+function findEnclosingOutline(camera, image, circle) {
+  'worklet';
+
+  const { x, y, radiusPx } = circle;
+  const ball = findRoughOutline(camera, image, {
+    x,
+    y,
+    radiusPx: ENCLOSING_RADIUS_FACTOR * radiusPx,
+  });
+  if (ball === null) {
+    return null;
+  }
+  const gapPx = ball.radiusPx - radiusPx - Math.hypot(ball.x - x, ball.y - y);
+  return Math.abs(gapPx) <= MAX_ENCLOSING_GAP_RADII * radiusPx ? ball : null;
 }
 
 /** Improves `rest.circle` from `image` when a measurement is due, and returns whether it was. */
@@ -122,9 +145,16 @@ export function refineRestingBall(rest, camera, image) {
   ) {
     return false;
   }
-  const fit = measureOutline({ camera, image, background: null, blurPx: [0, 0] }, rest.circle);
-  rest.fits = rest.fits.slice(1 - MAX_FIT_COUNT).concat([fit]);
-  rest.circle = combineBestFits(rest.fits);
+  const { circle } = rest;
+  if (circle.support < CONCLUSIVE_SUPPORT && rest.fitCount % ENCLOSING_SEARCH_PERIOD === 1) {
+    rest.enclosingOutline = findEnclosingOutline(camera, image, circle);
+  } else {
+    const fit = measureOutline(createStillView(camera, image), rest.enclosingOutline ?? circle);
+    rest.enclosingOutline = null;
+    rest.fits = rest.fits.slice(1 - MAX_FIT_COUNT).concat([fit]);
+    rest.circle = combineBestFits(rest.fits);
+  }
+  rest.fitCount += 1;
   rest.framesSinceFit = 0;
   rest.fitMs = image.timestampMs;
   return true;

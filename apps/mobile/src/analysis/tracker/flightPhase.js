@@ -1,16 +1,12 @@
 /** The phase after an armed ball disappears: it was struck, moved by other means, or only hidden. */
 
-import {
-  addFlightImage,
-  createFlightAnalysis,
-  endFlightImages,
-  stepFlightAnalysis,
-} from '../flight/flightAnalysis';
+import { addFlightImage, createFlightAnalysis, endFlightImages } from '../flight/flightAnalysis';
 import { clearFlightFrames, storeFlightFrame, storeRestFrame } from '../flight/frameStore';
+import { runTasks } from '../flight/taskQueue';
 import { getVisibleSegment } from '../geometry/targetLine';
 import { isBallResting } from '../rest/restingBall';
 import { hasForwardStroke, measureTempo } from '../stroke/strokeMonitor';
-import { failPutt, finishPutt, getReferenceBall, loseBall } from './trackerState';
+import { failPutt, finishPutt, loseBall } from './trackerState';
 
 const RETURN_CHECK_INTERVAL_MS = 25;
 // Higher than for a resting ball, because the putter passes through the same position.
@@ -40,7 +36,7 @@ export function startFlight(tracker, groundFrame, image) {
 
   const { backgrounds, history } = tracker.frameStore;
   tracker.flight = {
-    analysis: createFlightAnalysis(groundFrame, getReferenceBall(tracker), backgrounds[0], history),
+    analysis: createFlightAnalysis(groundFrame, tracker.rest.circle, backgrounds[0], history),
     groundFrame,
     impactMs: (history[history.length - 1].timestampMs + image.timestampMs) / 2,
     returnCheckMs: image.timestampMs,
@@ -128,5 +124,5 @@ export function stepFlightPhase(tracker, image) {
   if (!flight.isCaptured) {
     captureFrame(tracker, image);
   }
-  stepFlightAnalysis(flight.analysis);
+  runTasks(flight.analysis.tasks);
 }

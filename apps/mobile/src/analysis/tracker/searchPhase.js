@@ -3,11 +3,8 @@
 import { createBallLock, stepBallLock } from '../detection/ballLock';
 import { createBallSearch, stepBallSearch } from '../detection/ballSearch';
 import { createBall } from '../geometry/cameraModel';
-import { predictRadiusPx } from '../geometry/groundFrame';
 import { startResting } from './trackerState';
 
-const DEFAULT_GUIDE_BOX_RADII = 14;
-const GUESSED_RADIUS_PX = 16;
 const FIRST_RETRY_DELAY_MS = 150;
 const RETRY_DELAY_MS = 1500;
 
@@ -32,20 +29,8 @@ export function stepLockPhase(tracker, image) {
 export function searchGuideBox(tracker, image) {
   'worklet';
 
-  const { camera, lastBall } = tracker;
-  if (tracker.search === null) {
-    const [x, y] = tracker.ballPoint;
-    const radiusPx =
-      lastBall === null ? GUESSED_RADIUS_PX : predictRadiusPx(camera, lastBall, x, y);
-    const sizePx = DEFAULT_GUIDE_BOX_RADII * radiusPx;
-    const defaultBox = { x: x - sizePx / 2, y: y - sizePx / 2, width: sizePx, height: sizePx };
-    tracker.search = createBallSearch(
-      camera,
-      tracker.guideBox ?? defaultBox,
-      { x, y, radiusPx },
-      lastBall !== null,
-    );
-  }
+  const { camera, guideBox, ballPoint, lastBall } = tracker;
+  tracker.search = tracker.search ?? createBallSearch(camera, guideBox, ballPoint, lastBall);
   return stepBallSearch(tracker.search, camera, image);
 }
 
