@@ -20,7 +20,8 @@ const ROUGHNESS_SPAN_PX = 2;
 // Relative to the outline's contrast, averaged over all rays.
 const MAX_ROUGHNESS_RATIO = 0.8;
 
-function measureRoughnessLuma(image, circle) {
+/** Returns the typical luma step between nearby pixels inside `circle`; at least 1. */
+export function measureRoughnessLuma(image, circle) {
   'worklet';
 
   const radiusPx = INTERIOR_RADII * circle.radiusPx - 1;

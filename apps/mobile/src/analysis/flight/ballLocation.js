@@ -6,6 +6,7 @@
  * @typedef {{exposureMs: number, isStreak: boolean}} Blur
  */
 
+import { predictRadiusPx } from '../geometry/groundFrame';
 import { computeMean, computeQuantile } from '../math/statistics';
 import { fitOutline, searchOutline } from '../outline/outlineFit';
 import { getPathCircles, getPathDistancesM } from './ballPath';
@@ -43,12 +44,6 @@ function createView(scene, path, match, blurPx) {
   };
 }
 
-function getNearestCircle(path, point) {
-  'worklet';
-
-  return getPathCircles(path, getPathDistancesM(path, [point]))[0];
-}
-
 function observeOutline(view, start, reachPx) {
   'worklet';
 
@@ -69,7 +64,7 @@ function observeStreak(scene, path, match, blurPx) {
     x: center.x + (blurPx / 2) * path.unitX,
     y: center.y + (blurPx / 2) * path.unitY,
   };
-  return getNearestCircle(path, leadingEnd).isInView
+  return getPathCircles(path, getPathDistancesM(path, [leadingEnd]))[0].isInView
     ? { x: center.x, y: center.y, timestampMs: match.image.timestampMs, weight: STREAK_WEIGHT }
     : null;
 }
@@ -100,7 +95,7 @@ export function locateMatchedBall(scene, path, match, blur) {
   const withRadius = ({ x, y }) => ({
     x,
     y,
-    radiusPx: getNearestCircle(path, { x, y }).radiusPx,
+    radiusPx: predictRadiusPx(view.camera, scene.ball, x, y),
   });
   return observeOutline(
     view,

@@ -1,6 +1,10 @@
 /** Watches a resting ball: tells in each frame whether it is still there, and refines its outline. */
 
-import { CONCLUSIVE_SUPPORT, findRoughOutline } from '../detection/ballVerification';
+import {
+  CONCLUSIVE_SUPPORT,
+  findRoughOutline,
+  measureRoughnessLuma,
+} from '../detection/ballVerification';
 import { readLumas } from '../image/lumaImage';
 import { computeQuantile } from '../math/statistics';
 import { fitOutline, measureOutline } from '../outline/outlineFit';
@@ -25,6 +29,9 @@ const MIN_USUAL_SUPPORT = 0.7;
 const FIT_REACH_PX = 2;
 const MAX_SHIFT_PX = 1.5;
 const MAX_SHIFT_RADII = 0.06;
+// Coarse carpet can imitate the outline, but not the smooth interior.
+const MAX_ROUGHNESS_GROWTH = 2;
+const ROUGHNESS_MARGIN_LUMA = 3;
 
 /** Returns points just inside and just outside the outline, alternately. */
 function listRimPoints(camera, circle) {
@@ -88,6 +95,7 @@ export function createRestingBall(circle, timestampMs) {
     fits: [circle],
     rimPoints: [],
     rimLumas: [],
+    roughnessLuma: Infinity,
     foundMs: timestampMs,
     fitMs: timestampMs,
     enclosingOutline: null,
@@ -105,13 +113,16 @@ export function isBallResting(rest, camera, image, minVisibleFraction) {
   }
   const { circle } = rest;
   const fit = fitOutline(createStillView(camera, image), circle, FIT_REACH_PX);
+  const roughnessLuma = measureRoughnessLuma(image, circle);
   const shiftPx = Math.hypot(fit.x - circle.x, fit.y - circle.y);
   if (
     fit.support < minVisibleFraction * Math.max(MIN_USUAL_SUPPORT, circle.support) ||
-    shiftPx > Math.max(MAX_SHIFT_PX, MAX_SHIFT_RADII * circle.radiusPx)
+    shiftPx > Math.max(MAX_SHIFT_PX, MAX_SHIFT_RADII * circle.radiusPx) ||
+    roughnessLuma > MAX_ROUGHNESS_GROWTH * rest.roughnessLuma + ROUGHNESS_MARGIN_LUMA
   ) {
     return false;
   }
+  rest.roughnessLuma = roughnessLuma;
   rest.rimPoints = listRimPoints(camera, circle);
   rest.rimLumas = readLumas(image, rest.rimPoints);
   return true;

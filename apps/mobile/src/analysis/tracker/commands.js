@@ -28,7 +28,7 @@ function setCamera(tracker, command) {
 function releaseLine(tracker) {
   'worklet';
 
-  if (tracker.isPoseFixed) {
+  if (tracker.shiftStartMs !== null) {
     tracker.poseReference = null;
     tracker.shiftStartMs = null;
   }
@@ -76,14 +76,11 @@ function setArmed(tracker, isArmed) {
   'worklet';
 
   tracker.isArmed = isArmed;
+  tracker.isPoseFixed = tracker.isPoseFixed || isArmed;
   tracker.isPuttExpected = false;
   if (!isArmed) {
     tracker.flight = null;
     clearRestFrames(tracker.frameStore);
-  } else if (!tracker.isPoseFixed) {
-    tracker.isPoseFixed = true;
-    tracker.poseReference = null;
-    tracker.shiftStartMs = null;
   }
   // Every `arm` is answered by `armed` while a ball rests.
   if (tracker.restAnnouncement === 'armed') {

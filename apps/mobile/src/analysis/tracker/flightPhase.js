@@ -87,12 +87,12 @@ function reportMeasurement(tracker, outcome) {
   finishPutt(tracker, { type: 'puttMeasured', measurement });
 }
 
-function reportOutcome(tracker, outcome, timestampMs) {
+function reportOutcome(tracker, outcome) {
   'worklet';
 
-  const { impactMs } = tracker.flight;
+  const { impactMs, returnCheckMs } = tracker.flight;
   const isMeasured = outcome.type === 'measured';
-  if (!isMeasured && timestampMs - impactMs < OCCLUSION_TIMEOUT_MS) {
+  if (!isMeasured && returnCheckMs - impactMs < OCCLUSION_TIMEOUT_MS) {
     return;
   }
   const isStruck =
@@ -117,12 +117,11 @@ export function stepFlightPhase(tracker, image) {
   if (isCheckDue && outcome?.type !== 'measured' && checkReturn(tracker, image)) {
     return;
   }
-  if (outcome !== null) {
-    reportOutcome(tracker, outcome, image.timestampMs);
-    return;
-  }
   if (!flight.isCaptured) {
     captureFrame(tracker, image);
   }
   runTasks(flight.analysis.tasks);
+  if (flight.analysis.outcome !== null) {
+    reportOutcome(tracker, flight.analysis.outcome);
+  }
 }
