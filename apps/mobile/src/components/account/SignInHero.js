@@ -12,6 +12,8 @@ import { radii, sizes, spacing } from '../../design-system/spacing';
 import AppIcon from './AppIcon';
 import DuskScene from './DuskScene';
 
+// Keeps the text above the bright horizon.
+const MIN_SCENE_HEIGHT = 148;
 const MIN_TALL_WINDOW_HEIGHT = 760;
 
 const styles = StyleSheet.create({
@@ -19,16 +21,17 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     marginBottom: -radii.sheet,
     paddingHorizontal: spacing.lg,
-    paddingBottom: radii.sheet + 2 * spacing.xl,
+    paddingBottom: radii.sheet + MIN_SCENE_HEIGHT,
     gap: spacing.xs,
   },
   brand: {
     minHeight: sizes.touchTarget,
+    marginBottom: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.dense,
   },
-  tallBrand: { marginVertical: spacing.dense },
+  tallBrand: { marginTop: spacing.dense, marginBottom: spacing.dense },
   name: { flex: 1 },
 });
 

@@ -38,6 +38,9 @@ export default function SignInScreen() {
   const scrollRef = useRef(null);
   const [canClose] = useState(isGuest);
 
+  // The keyboard or an error message can push the form out of view.
+  const scrollToForm = () => scrollRef.current?.scrollToEnd({ animated: false });
+
   const leaveAsGuest = async () => {
     await continueAsGuest();
     navigation.popTo('Tabs');
@@ -50,8 +53,8 @@ export default function SignInScreen() {
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        // The keyboard shrinks the view, and the form is at its end.
-        onLayout={() => scrollRef.current?.scrollToEnd({ animated: false })}
+        onLayout={scrollToForm}
+        onContentSizeChange={scrollToForm}
       >
         <SignInHero onClose={canClose ? navigation.goBack : undefined} />
         <View style={[styles.panel, { paddingBottom }]}>
