@@ -15,8 +15,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // Setup needs half of the screen for aiming, whatever the text size.
   surface: { maxHeight: '50%', backgroundColor: colors.surface },
   overlay: { maxHeight: '62%', backgroundColor: colors.overlay },
-  content: { padding: spacing.md, paddingBottom: spacing.dense, gap: spacing.sm },
-  actions: { paddingHorizontal: spacing.md },
+  content: { padding: spacing.md, paddingBottom: spacing.xs, gap: spacing.sm },
+  actions: { paddingTop: spacing.sm, paddingHorizontal: spacing.md },
 }));
 
 function CameraPanel({ variant, actions, children }) {

@@ -1,4 +1,4 @@
-/** The controls over the top of the camera: close, `children`, and the measured frame rate. */
+/** Close, `children` and the frame rate over the camera. The middle stays clear for the target. */
 
 import PropTypes from 'prop-types';
 import { useNavigation } from '@react-navigation/native';
@@ -41,24 +41,24 @@ function CameraTopBar({ store, children = undefined }) {
     <OverlayTheme>
       <FocusedStatusBar />
       <View style={[styles.bar, { top: insets.top + spacing.sm }]}>
-        <IconButton
-          variant="overlay"
-          icon="close"
-          label={t('common:close')}
-          onPress={() => navigation.goBack()}
-        />
         <View style={styles.controls}>
+          <IconButton
+            variant="overlay"
+            icon="close"
+            label={t('common:close')}
+            onPress={() => navigation.goBack()}
+          />
           {children}
-          {fps > 0 && (
-            <Chip
-              testID="frame-rate"
-              variant="overlay"
-              icon="videocam"
-              iconColor={isSlowMotionRate(fps) ? 'success' : 'primaryText'}
-              label={t('frameRate', { fps })}
-            />
-          )}
         </View>
+        {fps > 0 && (
+          <Chip
+            testID="frame-rate"
+            variant="overlay"
+            icon="videocam"
+            iconColor={isSlowMotionRate(fps) ? 'success' : 'primaryText'}
+            label={t('frameRate', { fps })}
+          />
+        )}
       </View>
     </OverlayTheme>
   );

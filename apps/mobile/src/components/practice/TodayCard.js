@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     justifyContent: 'space-between',
   },
+  count: { flexWrap: 'wrap' },
   plot: { flex: 1, marginRight: spacing.dense },
   means: {
     paddingHorizontal: spacing.md,
@@ -86,6 +87,7 @@ function TodayCard({ putts, onPress }) {
                 value={puttCount}
                 unit={t('today.puttUnit', { count: puttCount })}
                 unitColor="textPrimary"
+                style={styles.count}
               />
               <View>
                 <TendencyLabel putts={putts} />

@@ -69,10 +69,10 @@ export default function useCapture({
   }
 
   /** Resolves to the ended session, or to null if it had no putts. Rejects when storage fails. */
-  async function endSession(changes) {
+  async function endSession() {
     await stopCapture();
     try {
-      return await session.endSession(changes);
+      return await session.endSession();
     } catch (error) {
       setIsStopped(false);
       throw error;

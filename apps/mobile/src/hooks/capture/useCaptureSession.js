@@ -49,10 +49,10 @@ export default function useCaptureSession({ sessionId, sessionFields }) {
     nextIndex: session.nextIndex,
     addPutt: putt => session.addPutt(putt, { ...surfaceFields, ...sessionFields }),
     deletePuttWithUndo,
-    endSession(changes) {
+    endSession() {
       // Carries out a deletion that still offers Undo.
       expireToast();
-      return session.endSession({ ...surfaceFields, ...changes });
+      return session.endSession(surfaceFields);
     },
   };
 }
