@@ -42,6 +42,8 @@ const styles = StyleSheet.create({
   },
 });
 
+const preventLineBreaks = text => text.replace(/ /g, '\u00A0');
+
 function SessionRow({ session }) {
   const { t } = useTranslation('progress');
   const formatter = useFormatter();
@@ -69,7 +71,7 @@ function SessionRow({ session }) {
           {description?.score && <AppText variant="label">{description.score}</AppText>}
         </View>
         <AppText variant="caption" color="textSecondary">
-          {description?.facts.join(' · ')}
+          {description?.facts.map(preventLineBreaks).join(' · ')}
         </AppText>
       </View>
       <Icon name="chevron-forward" size={18} color="textSecondary" />

@@ -11,6 +11,7 @@ import { axisPropType, datePropType, metricPropType, plotPropType } from './prop
 import { getSide, getSideColor } from './trendMetrics';
 
 const DAYS_PER_WEEK = 7;
+const DATE_LABEL_INTERVAL_DAYS = 14;
 const TICK_LABEL_GAP = 6;
 const DATE_LABEL_OFFSET = 15;
 const SELECTION_OVERHANG = 6;
@@ -43,11 +44,11 @@ function TrendAxes({ metric, axis, plot, dates, selectedDayIndex }) {
     );
   }
 
-  /** Labels every day of a week, and every seventh day of a longer window. */
+  /** Labels every day of a week, and a few dates of a longer window. */
   function renderDate(date, dayIndex) {
     const isWeek = dates.length <= DAYS_PER_WEEK;
     const daysAgo = dates.length - 1 - dayIndex;
-    if (!isWeek && daysAgo % DAYS_PER_WEEK !== 0) {
+    if (!isWeek && daysAgo % DATE_LABEL_INTERVAL_DAYS !== 0) {
       return null;
     }
     const isAtRightEdge = !isWeek && daysAgo === 0;

@@ -68,7 +68,8 @@ function TrendChart({ metric, dates, days, selectedDay, onSelectDay, label, valu
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // iOS derives no adjustable trait from role="slider".
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={ADJUST_ACTIONS}

@@ -9,7 +9,8 @@ export default function useTrendWindow() {
   const maxWindowDays = getMaxWindowDays(isPremium);
 
   function chooseWindowDays(dayCount) {
-    setChosenDays(dayCount);
+    // On the free tier the choice stays at the longer window, so that an unlock shows it at once.
+    setChosenDays(isPremium ? dayCount : PREMIUM_WINDOW_DAYS);
     if (dayCount > maxWindowDays) {
       openPremiumSheet();
     }
