@@ -26,7 +26,7 @@ const TWO_DAYS = [
 ];
 
 const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs));
-const getAngleChart = () => screen.getByRole('slider', { name: 'Start angle' });
+const getAngleChart = () => screen.getByRole('adjustable', { name: 'Start angle' });
 const getCardText = (field, text) => within(screen.getByTestId(`trend-${field}`)).getByText(text);
 
 async function renderScreen(records, { services = createFakeServices(), settings } = {}) {
@@ -114,6 +114,16 @@ describe('ProgressHomeScreen', () => {
 
     expect(getCardText('meanStartAngleDeg', 'Yesterday · 1 putt')).toBeOnTheScreen();
     expect(screen.queryByText('since Monday')).toBeNull();
+  });
+
+  it('lets a premium user narrow the window to 7 days', async () => {
+    const services = createFakeServices();
+    services.billing.controls.grantEntitlement();
+    await renderScreen(buildHistory([{ daysAgo: 29 }, { daysAgo: 6 }, {}]), { services });
+
+    await fireEventAsync.press(screen.getByRole('radio', { name: '7 days' }));
+
+    expect(getCardText('meanStartAngleDeg', 'since Monday')).toBeOnTheScreen();
   });
 
   it('returns to 7 days when the subscription expires', async () => {
