@@ -9,9 +9,9 @@ import {
   playStroke,
 } from './strokes';
 
-export const MAX_HOLE_PUTT_COUNT = 5;
+const MAX_HOLE_PUTT_COUNT = 5;
 // The server stores at most this many putts on one hole.
-export const MAX_PRACTICE_PUTT_COUNT = 500;
+const MAX_PRACTICE_PUTT_COUNT = 500;
 
 const CONCESSION_DISTANCE_M = 0.3;
 

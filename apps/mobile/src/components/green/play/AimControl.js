@@ -10,6 +10,7 @@ import { describeSlope } from '../../../domain/green/strokes';
 import { computeOfflineCm } from '../../../domain/puttMetrics';
 import useFormatter from '../../../hooks/useFormatter';
 import { formatLength } from '../../../i18n/greenText';
+import { DENSE_TEXT_PROPS } from '../denseText';
 import { liePropType } from '../propTypes';
 
 const AIM_SIDES = { '-1': 'left', 0: 'straight', 1: 'right' };
@@ -50,10 +51,16 @@ function AimControl({ lie, offsetDeg, idealPutt = undefined, onRotate }) {
           align="center"
           numberOfLines={1}
           adjustsFontSizeToFit
+          {...DENSE_TEXT_PROPS}
         >
           {t(`play.aim.${AIM_SIDES[Math.sign(offsetDeg)]}`, { amount })}
         </AppText>
-        <AppText variant="label" color={idealPutt ? 'primaryText' : 'textSecondary'} align="center">
+        <AppText
+          variant="label"
+          color={idealPutt ? 'primaryText' : 'textSecondary'}
+          align="center"
+          {...DENSE_TEXT_PROPS}
+        >
           {detail}
         </AppText>
       </View>

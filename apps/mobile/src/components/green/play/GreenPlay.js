@@ -15,6 +15,9 @@ import PlayPanel from './PlayPanel';
 import PracticeDistanceSheet from './PracticeDistanceSheet';
 import SceneControls from './SceneControls';
 
+// The inset could cover a rolling ball, but its camera has to stay mounted.
+const OFF_SCREEN = { right: '110%' };
+
 function GreenPlay({ loadedRound }) {
   /** @type {['end' | 'distance' | null, Function]} */
   const [openSheet, setOpenSheet] = useState(null);
@@ -22,7 +25,10 @@ function GreenPlay({ loadedRound }) {
   const play = useGreenPlay(loadedRound, openSheet !== null);
   const { isConfirming, cancelLeave } = useLeaveGuard(play.capture.hasStarted);
   const panel = useLayoutSize();
-  const insetStyle = { right: spacing.md, bottom: (panel.size?.height ?? 0) + spacing.md };
+  const insetStyle = {
+    ...(play.phase === 'address' ? { right: spacing.md } : OFF_SCREEN),
+    bottom: (panel.size?.height ?? 0) + spacing.md,
+  };
 
   if (isConfirming && openSheet !== 'end') {
     setOpenSheet('end');

@@ -42,7 +42,7 @@ function RoundHud({ round, lie, strokes, isRolling }) {
     );
     const statistics = [
       ...lieStatistics,
-      { name: 'holed', label: t('result.holed'), value: holedCount, unit: `/ ${puttCount}` },
+      { name: 'holed', label: t('result.holed'), value: holedCount, unit: `/\u00A0${puttCount}` },
       { name: 'mean-miss', label: t('meanMiss'), ...formatMeanMiss(formatter, meanMissM) },
     ];
     return (
@@ -56,7 +56,7 @@ function RoundHud({ round, lie, strokes, isRolling }) {
     ? countPutts(round.holes.slice(0, lie.holeNumber - 1)) + lie.puttNumber
     : countPutts(round.holes);
   const statistics = [
-    { name: 'hole', label: t('hole'), value: lie.holeNumber, unit: `/ ${HOLE_COUNT}` },
+    { name: 'hole', label: t('hole'), value: lie.holeNumber, unit: `/\u00A0${HOLE_COUNT}` },
     ...lieStatistics,
     { name: 'score', label: t('totalPutts'), value: puttCount },
   ];

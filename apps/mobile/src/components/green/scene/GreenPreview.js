@@ -20,7 +20,9 @@ function drawPreview({ speedLevel, slope, firmness }, viewport) {
   const tracePath = planIdealPutt(lie).rollOut.path;
   const content = { gradient: 0, guides: NO_GUIDES, ball: lie.position, tracePath, holedForS: 0 };
   const camera = { ...CAMERA, crossGradient: lie.surface.gradient };
-  return { ...drawScene(content, camera, viewport), grid: '', startMark: '', traceGlow: '' };
+  // From this low camera the grid is noise, and the trace needs the width of its glow.
+  const { grid, startMark, traceGlow, ...layers } = drawScene(content, camera, viewport);
+  return { ...layers, trace: traceGlow };
 }
 
 function GreenPreview({ width, height, speedLevel, slope, firmness }) {

@@ -39,7 +39,7 @@ const MARKER_LAYERS = {
   ripples: { fill: WHITE, fillOpacity: 0.16, stroke: WHITE, strokeOpacity: 0.4 },
   earlierTraces: { ...LINE, stroke: WHITE, strokeOpacity: 0.45, strokeWidth: 2 },
   earlierBalls: { fill: WHITE, fillOpacity: 0.85 },
-  idealLine: { fill: '#FFE9A8', fillOpacity: 0.75 },
+  idealLine: { fill: '#FFC94D', fillOpacity: 0.62 },
   aim: { fill: WHITE, stroke: SHADOW, strokeOpacity: 0.25, strokeWidth: 0.6 },
   traceGlow: { fill: WHITE, fillOpacity: 0.28 },
   trace: { fill: ORANGE },

@@ -49,7 +49,7 @@ const DUSK = {
   rough: '#10402F',
   fringe: '#1E603F',
   sand: '#A8977F',
-  water: '#B87A68',
+  water: '#4A5C8C',
   clouds: { fill: '#FFB56B', fillOpacity: 0.22 },
 };
 

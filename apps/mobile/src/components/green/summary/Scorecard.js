@@ -11,6 +11,7 @@ import { HOLE_DISTANCE_RANGE_M } from '../../../domain/green/createRound';
 import { countHolePutts, summarizeRound } from '../../../domain/green/roundStatistics';
 import useFormatter from '../../../hooks/useFormatter';
 import { FALL_ARROWS } from '../../../i18n/greenText';
+import { DENSE_TEXT_PROPS } from '../denseText';
 import { holePropType, roundPropType } from '../propTypes';
 import ScoreMark from './ScoreMark';
 
@@ -92,7 +93,7 @@ function Scorecard({ round }) {
   const styles = useStyles();
   const { t } = useTranslation('green');
   const summary = summarizeRound(round);
-  const captionProps = { variant: 'caption', color: 'textSecondary' };
+  const captionProps = { variant: 'caption', color: 'textSecondary', ...DENSE_TEXT_PROPS };
   return (
     <Card padding="none">
       <View aria-hidden style={[styles.row, styles.headerRow]}>

@@ -10,6 +10,7 @@ const FLAGSTICK_HEIGHT_M = 0.62;
 // From a higher camera, markers are enlarged in proportion so that they stay legible.
 const TRUE_SIZE_CAMERA_HEIGHT_M = 1;
 const MIN_DISC_ASPECT_RATIO = 0.38;
+const MIN_BALL_RADIUS = 4;
 const DROP_DEPTH_IN_RADII = 3.4;
 
 const UNIT_CIRCLE = Array.from({ length: 24 }, (_, index) => ({
@@ -101,7 +102,8 @@ export function drawBall(position, dropFraction, camera, viewport) {
   if (!footprint.isVisible || dropFraction >= 1) {
     return {};
   }
-  const { x, y, radiusX: radius, radiusY } = footprint;
+  const { x, y, radiusY } = footprint;
+  const radius = Math.max(MIN_BALL_RADIUS, footprint.radiusX);
   const cup = projectDisc(HOLE_POSITION, HOLE_RADIUS_M, camera, viewport);
   const isDropping = dropFraction > 0;
   const centreY = y + radius * (DROP_DEPTH_IN_RADII * dropFraction * dropFraction - 0.8);
