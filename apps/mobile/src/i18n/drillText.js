@@ -5,6 +5,7 @@ import { getMaxScore } from '../domain/drills/evaluateDrill';
 import { GATE_TOLERANCES_DEG } from '../domain/drills/gate';
 import { LADDER_STEP_COUNT, LADDER_STEP_RANGE_PCT } from '../domain/drills/ladder';
 import { STREAK_DISTANCE_M, STREAK_MISS_LIMIT } from '../domain/drills/streak';
+import { formatSignedNumber } from './createFormatter';
 import { formatSpokenQuantity } from './speechText';
 
 const joinSentences = sentences => sentences.filter(Boolean).join(' ');
@@ -44,6 +45,12 @@ export function formatGoal(t, formatter, progress) {
   return progress.isFinished ? t('complete') : translatePrompt(t, formatter, progress, 'goal');
 }
 
+/** Returns an attempt's outcome, such as "Through", or "Good step +12%" in a Ladder. */
+export function formatVerdict(t, drillType, { outcome, stepPct = null }) {
+  const verdict = t(`${drillType}.outcomes.${outcome}`);
+  return stepPct === null ? verdict : `${verdict} ${formatSignedNumber(stepPct, 0)}%`;
+}
+
 export function formatReadySpeech(t, formatter, progress) {
   const isLastPutt = progress.maxScore !== null && progress.remainingCount === 1;
   return joinSentences([
@@ -54,10 +61,9 @@ export function formatReadySpeech(t, formatter, progress) {
 
 function formatSpokenAttempt(t, { drillType, attempts }) {
   const { outcome, angleDeg, stepPct } = attempts[attempts.length - 1];
-  const deviation = angleDeg ?? stepPct ?? 0;
   return t(`${drillType}.speech.${outcome}`, {
-    amount: Math.abs(deviation),
-    context: deviation > 0 ? undefined : 'noGain',
+    amount: Math.abs(angleDeg ?? stepPct ?? 0),
+    context: outcome === 'stepTooSmall' && stepPct <= 0 ? 'noGain' : undefined,
   });
 }
 

@@ -81,7 +81,7 @@ describe('a drill in progress', () => {
     await strikePutt(services);
     await emitEvents(services, ARMED_EVENT, PUTT_FAILED_EVENT);
     await advanceTime(0);
-    expect(screen.getByText('No penalty. Go again')).toBeOnTheScreen();
+    expect(screen.getByText('No penalty')).toBeOnTheScreen();
 
     await strikePutt(services);
 

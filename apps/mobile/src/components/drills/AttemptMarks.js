@@ -10,6 +10,7 @@ import { useTheme } from '../../context/ThemeContext';
 import Icon from '../../design-system/components/Icon';
 import { radii } from '../../design-system/spacing';
 import { fixedColors } from '../../design-system/themes';
+import { formatVerdict } from '../../i18n/drillText';
 import OUTCOME_STYLES from './outcomeStyles';
 import { progressPropType } from './propTypes';
 
@@ -56,8 +57,7 @@ function AttemptMarks({ progress, isLive = false }) {
         />
       );
     }
-    const { outcome } = attempts[index];
-    const { color, icon } = OUTCOME_STYLES[outcome];
+    const { color, icon } = OUTCOME_STYLES[attempts[index].outcome];
     return (
       <View
         key={index}
@@ -65,7 +65,7 @@ function AttemptMarks({ progress, isLive = false }) {
         role="img"
         aria-label={t('attempt', {
           number: index + 1,
-          outcome: t(`${drillType}.outcomes.${outcome}`),
+          outcome: formatVerdict(t, drillType, attempts[index]),
         })}
         style={[styles.mark, { backgroundColor: colors[color] }]}
       >

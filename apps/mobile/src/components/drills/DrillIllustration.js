@@ -32,8 +32,8 @@ Ball.propTypes = {
 const DRAWINGS = {
   gate: (
     <>
-      <Path d="M22 36H88" {...AIM_LINE} />
-      <Path d="M52 18v9M52 45v9" {...TRACE} strokeWidth={5} />
+      <Path d="M25.5 36H88" {...AIM_LINE} />
+      <Path d="M50 18v9M50 45v9" {...TRACE} strokeWidth={5} />
       <Circle cx={97} cy={36} {...HOLE} />
       <Ball x={17} y={36} />
     </>

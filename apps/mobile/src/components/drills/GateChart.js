@@ -10,7 +10,6 @@ import { attemptsPropType } from './propTypes';
 
 const MAX_ANGLE_DEG = 4;
 const BALL_RADIUS = 6;
-const POST_LENGTH = 12;
 
 function GateChart({ attempts, columnWidth, height }) {
   const { colors } = useTheme();
@@ -18,7 +17,9 @@ function GateChart({ attempts, columnWidth, height }) {
   const getY = angleDeg =>
     height / 2 + clamp(angleDeg / MAX_ANGLE_DEG, -1, 1) * (height / 2 - BALL_RADIUS);
   const posts = GATE_TOLERANCES_DEG.flatMap((toleranceDeg, index) =>
-    [-1, 1].map(sign => `M${getX(index)} ${getY(sign * toleranceDeg)}v${sign * POST_LENGTH}`),
+    [-1, 1].map(
+      sign => `M${getX(index)} ${getY(sign * toleranceDeg)}V${getY(sign * MAX_ANGLE_DEG)}`,
+    ),
   );
   return (
     <>

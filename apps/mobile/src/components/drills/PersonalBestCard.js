@@ -40,7 +40,7 @@ function PersonalBestCard({ drillType }) {
         subtitle={bestSession ? formatDay(bestSession.startedAt) : t('best.none')}
         trailing={
           bestSession && (
-            <MetricValue size={40} value={bestScore} unit={formatScoreUnit(t, drillType)} />
+            <MetricValue size={44} value={bestScore} unit={formatScoreUnit(t, drillType)} />
           )
         }
       />

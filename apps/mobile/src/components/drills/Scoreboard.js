@@ -8,13 +8,13 @@ import MetricValue from '../../design-system/components/MetricValue';
 import { spacing } from '../../design-system/spacing';
 import useIsShortScreen from '../../hooks/capture/useIsShortScreen';
 import useFormatter from '../../hooks/useFormatter';
-import { formatGoal, formatScoreUnit } from '../../i18n/drillText';
+import { formatGoal, formatScoreUnit, formatVerdict } from '../../i18n/drillText';
 import { puttPropType } from '../review/propTypes';
 import AttemptMarks from './AttemptMarks';
 import { progressPropType } from './propTypes';
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
+  card: { paddingVertical: 10, gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1 },
 });
@@ -33,7 +33,7 @@ function Scoreboard({ progress, shownPutt = null }) {
   ];
 
   return (
-    <Card testID="drill-scoreboard" variant="turf" padding="dense" style={styles.card}>
+    <Card testID="drill-scoreboard" variant="turf" padding="horizontal" style={styles.card}>
       <View style={styles.row}>
         <View accessible style={styles.texts}>
           <AppText variant="label" color="onTurfMuted">
@@ -43,12 +43,12 @@ function Scoreboard({ progress, shownPutt = null }) {
             variant={isShortScreen ? 'headline' : 'title2'}
             color={attempt?.outcome === 'hit' ? 'success' : 'onOverlay'}
           >
-            {attempt ? t(`${drillType}.outcomes.${attempt.outcome}`) : prompt}
+            {attempt ? formatVerdict(t, drillType, attempt) : prompt}
           </AppText>
         </View>
         <MetricValue
           testID="drill-live-score"
-          size={isShortScreen ? 40 : 56}
+          size={isShortScreen ? 40 : 48}
           value={runLength}
           unit={formatScoreUnit(t, drillType)}
           color="onOverlay"
