@@ -115,6 +115,8 @@ describe('a drill in progress', () => {
     const services = await startDrill('ladder');
     await strikePutt(services, { speedMps: 1 });
     await strikePutt(services, { speedMps: 1.1 });
+    expect(screen.getByText('Good step +21%')).toBeOnTheScreen();
+
     await pressButton('End session');
 
     expect(await readSessions(services)).toMatchObject([{ drillType: 'ladder', drillScore: 1 }]);
@@ -142,6 +144,24 @@ describe('a drill left open', () => {
 
     expect(await readSessions(services)).toMatchObject([{ drillScore: 6 }]);
     expect(listRouteNames()).toEqual(['Tabs', 'SessionSummary']);
+  });
+
+  it('can be ended by hand after the automatic finish fails', async () => {
+    const services = await openHomeWithOpenGate(THIS_MORNING, Array(9).fill(2));
+    await pressButton('Resume');
+    await armCapture(services);
+    const { setWritesFailing } = services.keyValueStorage.controls;
+    // The result is spoken after the putt is stored and before the session is ended.
+    jest
+      .spyOn(services.speech, 'speakText')
+      .mockImplementationOnce(async () => setWritesFailing(true));
+    await strikePutt(services);
+    expect(screen.getByText(/Couldn't end the session/)).toBeOnTheScreen();
+
+    setWritesFailing(false);
+    await pressButton('End session');
+
+    expect(await readSessions(services)).toMatchObject([{ drillScore: 7 }]);
   });
 
   it('is closed with its score on a later day', async () => {

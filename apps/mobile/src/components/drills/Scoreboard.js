@@ -14,7 +14,7 @@ import AttemptMarks from './AttemptMarks';
 import { progressPropType } from './propTypes';
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 10, gap: spacing.xs },
+  card: { paddingVertical: 10, gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1 },
 });
