@@ -23,6 +23,8 @@ const DEFAULT_BOX_RADII = 14;
 const PROBE_COUNT = 48;
 const MIN_CHANGED_PROBE_COUNT = 2;
 const PROBED_TILES_PER_FRAME = 2;
+// Between scans, for the battery.
+const MIN_IDLE_FRAME_COUNT = 4;
 const MIN_RESCAN_INTERVAL_MS = 150;
 // An unchanged tile is also scanned now and then, in case the ball fell between its probes.
 const IDLE_SCAN_INTERVAL_MS = 500;
@@ -80,6 +82,8 @@ export function createBallSearch(camera, guideBox, point, lastBall) {
     tiles,
     nextTileIndex: 0,
     scan: null,
+    scannedTile: null,
+    idleFrameCount: 0,
     scanMs: -Infinity,
   };
 }
@@ -101,8 +105,12 @@ function selectTile(search, image) {
   'worklet';
 
   const { tiles } = search;
-  if (tiles[0].scanMs < search.scanMs && needsScan(tiles[0], image)) {
+  if (search.scannedTile !== tiles[0] && needsScan(tiles[0], image)) {
     return tiles[0];
+  }
+  search.idleFrameCount += 1;
+  if (search.idleFrameCount <= MIN_IDLE_FRAME_COUNT) {
+    return null;
   }
   for (let count = 0; count < PROBED_TILES_PER_FRAME; count += 1) {
     const tile = tiles[search.nextTileIndex];
@@ -125,6 +133,8 @@ function startScan(search, tile, image) {
   tile.lumas = readLumas(image, tile.probes);
   tile.scanMs = image.timestampMs;
   search.scanMs = image.timestampMs;
+  search.scannedTile = tile;
+  search.idleFrameCount = 0;
   search.scan = createTileScan({
     x,
     y,
@@ -162,5 +172,10 @@ export function stepBallSearch(search, camera, image) {
     )
     .filter(ball => ball.support >= search.minSupport && (!search.isSizeKnown || hasBallSize(ball)))
     .sort((a, b) => getDistancePx(a) - getDistancePx(b));
-  return balls[0] ?? null;
+  if (balls.length === 0) {
+    return null;
+  }
+  // The next ball may rest in exactly this position, which the probes would not notice.
+  search.scannedTile.lumas = null;
+  return balls[0];
 }

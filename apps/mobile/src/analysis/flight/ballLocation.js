@@ -20,7 +20,7 @@ const MIN_SUPPORT = 0.22;
 const SEARCH_ERROR_PX = 4;
 const PREDICTION_ERROR_PX = 3;
 const REFIT_SHIFT_PX = 0.8;
-const EXPOSURE_MATCH_COUNT = 5;
+const EXPOSURE_MATCH_COUNT = 3;
 
 /** Returns the exposure time, from the last matches, where the ball is clear of the putter. */
 function estimateExposureMs(scene, hypothesis, intervalMs) {
@@ -109,7 +109,11 @@ export function locatePredictedBall(scene, path, match, blur) {
   'worklet';
 
   const blurPx = blur.exposureMs * match.pxPerMs;
-  const { x, y } = match.blob;
+  const { x, y, gain } = match.blob;
+  if (blur.isStreak) {
+    const blob = { x: x + (blurPx / 3) * path.unitX, y: y + (blurPx / 3) * path.unitY, gain };
+    return observeStreak(scene, path, { ...match, blob }, blurPx);
+  }
   return observeOutline(
     createView(scene, path, match, blurPx),
     { x, y, radiusPx: match.radiusPx },

@@ -70,12 +70,16 @@ export function createChangeMap(scene, image) {
 
   for (let columnIndex = 0; columnIndex < corridor.columns.length; columnIndex += 1) {
     const column = corridor.columns[columnIndex];
-    const { stepX, stepY, lastRow } = column;
+    const { x: lineX, y: lineY, stepX, stepY, lastRow } = column;
     const { gain, thresholdLuma } = exposures[Math.floor(columnIndex / SECTION_COLUMN_COUNT)];
-    const crossesBall = Math.hypot(column.x - ballX, column.y - ballY) < hiddenRadiusPx;
-    let x = column.x + column.firstRow * stepX;
-    let y = column.y + column.firstRow * stepY;
-    for (let row = column.firstRow; row <= lastRow; row += 1) {
+    const crossesBall = Math.hypot(lineX - ballX, lineY - ballY) < hiddenRadiusPx;
+    // Unchanged ground is read in every other row; a change goes back for the row that was skipped.
+    let row = column.firstRow;
+    let hasSkippedRow = false;
+    let denseEndRow = row;
+    while (row <= lastRow) {
+      const x = lineX + row * stepX;
+      const y = lineY + row * stepY;
       const pixelIndex = offset + (y | 0) * rowStride + (x | 0);
       const isHidden = crossesBall && Math.hypot(x - ballX, y - ballY) < hiddenRadiusPx;
       const difference =
@@ -84,6 +88,12 @@ export function createChangeMap(scene, image) {
         difference > thresholdLuma ||
         (difference < -thresholdLuma && pixels[pixelIndex] > gain * shadowLuma)
       ) {
+        denseEndRow = row + 1;
+        if (hasSkippedRow) {
+          hasSkippedRow = false;
+          row -= 1;
+          continue;
+        }
         const cellIndex = (columnIndex + PADDING_CELLS) * COLUMN_STRIDE + CENTER_ROW + row;
         changes[cellIndex] = Math.min(
           1,
@@ -91,8 +101,8 @@ export function createChangeMap(scene, image) {
         );
         changedIndexes.push(cellIndex);
       }
-      x += stepX;
-      y += stepY;
+      hasSkippedRow = row >= denseEndRow;
+      row += hasSkippedRow ? 2 : 1;
     }
   }
   return { changes, changedIndexes, exposures };

@@ -6,11 +6,13 @@
 import { computeMean, computeQuantile } from '../math/statistics';
 import { listBlurs } from './ballLocation';
 import { createPuttScene } from './changeMap';
+import { MIN_FLIGHT_MS } from './frameStore';
 import { findMovingBlobs } from './movingBlobs';
 import { addTask } from './taskQueue';
 import { createHypothesis, selectDistinctHypotheses } from './trackHypotheses';
 import { planLocation, planRefinement } from './trackRefinement';
 
+const MIN_SCANNED_FRAME_COUNT = 7;
 const ANCHOR_FRAME_INDEXES = [1, 2, 4, 8];
 const MAX_CANDIDATE_COUNT = 3;
 const MIN_RIVAL_SCORE_RATIO = 0.35;
@@ -83,51 +85,77 @@ function planSelection(analysis, hypotheses) {
 export function createFlightAnalysis(groundFrame, ball, background, history) {
   'worklet';
 
-  const analysis = { tasks: [], scene: null, history, frames: [], timing: null, outcome: null };
+  const analysis = {
+    tasks: [],
+    scene: null,
+    history,
+    frames: [],
+    timing: null,
+    hasAllFrames: false,
+    outcome: null,
+  };
   addTask(analysis.tasks, 'scene', () => {
     analysis.scene = createPuttScene(groundFrame, ball, background);
   });
   return analysis;
 }
 
-/** `image` must stay unchanged until the analysis ends. */
-export function addFlightImage(analysis, image) {
+function planHypotheses(analysis, frames) {
   'worklet';
 
-  addTask(analysis.tasks, 'blobs', () => {
-    analysis.frames.push({ image, blobs: findMovingBlobs(analysis.scene, image) });
-  });
+  const { scene, tasks, timing } = analysis;
+  const hypotheses = [];
+  frames
+    .filter((_, index) => ANCHOR_FRAME_INDEXES.includes(index) || index === frames.length - 1)
+    .forEach(({ image, blobs }) =>
+      blobs.forEach(blob =>
+        addTask(tasks, 'hypothesis', () =>
+          hypotheses.push(createHypothesis(scene, frames, blob, image.timestampMs, timing)),
+        ),
+      ),
+    );
+  addTask(tasks, 'hypothesis', () => planSelection(analysis, hypotheses));
 }
 
-/** Call after the last image. `flightTimesMs` includes the frames that were not stored. */
-export function endFlightImages(analysis, flightTimesMs) {
+/**
+ * Adds a stored frame, which must stay unchanged until the analysis ends. The first frames identify
+ * the ball; at a low frame rate that work then runs while the last ones arrive.
+ *
+ * @param {number[]} flightTimesMs The times of all frames since the ball left, stored or not.
+ */
+export function addFlightImage(analysis, image, flightTimesMs) {
   'worklet';
 
-  addTask(analysis.tasks, 'plan', () => {
-    const { scene, frames, history } = analysis;
+  const { tasks, frames, history } = analysis;
+  const frame = { image, blobs: [] };
+  frames.push(frame);
+  if (analysis.timing !== null) {
+    return;
+  }
+  addTask(tasks, 'blobs', () => {
+    frame.blobs = findMovingBlobs(analysis.scene, image);
+  });
+  const departureMs = flightTimesMs[0];
+  if (
+    frames.length >= MIN_SCANNED_FRAME_COUNT &&
+    image.timestampMs - departureMs >= MIN_FLIGHT_MS
+  ) {
     const intervalsMs = flightTimesMs
       .slice(1)
       .map((timeMs, index) => timeMs - flightTimesMs[index]);
-    const intervalMs = computeQuantile(intervalsMs, 0.5);
-    analysis.timing = {
-      intervalMs,
-      restMs: history[history.length - 1].timestampMs,
-      departureMs: flightTimesMs[0],
-      frameTimesMs: history.map(image => image.timestampMs).concat(flightTimesMs),
-      storedTimesMs: frames.map(frame => frame.image.timestampMs),
-    };
-    const hypotheses = [];
-    frames
-      .filter((_, index) => ANCHOR_FRAME_INDEXES.includes(index) || index === frames.length - 1)
-      .forEach(({ image, blobs }) =>
-        blobs.forEach(blob =>
-          addTask(analysis.tasks, 'hypothesis', () =>
-            hypotheses.push(
-              createHypothesis(scene, frames, blob, image.timestampMs, analysis.timing),
-            ),
-          ),
-        ),
-      );
-    addTask(analysis.tasks, 'hypothesis', () => planSelection(analysis, hypotheses));
-  });
+    const restMs = history[history.length - 1].timestampMs;
+    analysis.timing = { restMs, departureMs, intervalMs: computeQuantile(intervalsMs, 0.5) };
+    const scannedFrames = frames.slice();
+    addTask(tasks, 'plan', () => planHypotheses(analysis, scannedFrames));
+  }
+}
+
+/** Call after the last image. */
+export function endFlightImages(analysis, flightTimesMs) {
+  'worklet';
+
+  const { timing, history, frames } = analysis;
+  timing.frameTimesMs = history.map(image => image.timestampMs).concat(flightTimesMs);
+  timing.storedTimesMs = frames.map(frame => frame.image.timestampMs);
+  analysis.hasAllFrames = true;
 }

@@ -13,7 +13,7 @@ const HISTORY_RADII = 2.5;
 // One more than the speed needs, because the ball can blur in the frame before impact.
 const CONSECUTIVE_FRAME_COUNT = 11;
 // At high frame rates ten frames span a few centimetres; sparser later frames steady the fit.
-const MIN_FLIGHT_MS = 140;
+export const MIN_FLIGHT_MS = 140;
 const SPARSE_INTERVAL_MS = 16;
 
 export function createFrameStore() {

@@ -13,6 +13,8 @@ import { solveSymmetricSystem } from '../math/linearSystem';
 const SKID_SPEED_LOSS = 2 / 7;
 const ROLL_TO_SKID_DECELERATION = 0.2;
 const TYPICAL_SKID_MPS2 = 3;
+// Bounds the skid's duration, so that the fit cannot explain the roll as one long, gentle skid.
+const MIN_SKID_MPS2 = 2;
 const SKID_SPREAD_MPS2 = 2;
 const ITERATION_COUNT = 3;
 
@@ -21,7 +23,10 @@ function getLossFactors(roll, timesMs) {
   'worklet';
 
   const { impactMs, launchSpeedMps, skidMps2 } = roll;
-  const skidS = skidMps2 > 0 ? (SKID_SPEED_LOSS * launchSpeedMps) / skidMps2 : Infinity;
+  const skidS =
+    skidMps2 > 0
+      ? (SKID_SPEED_LOSS * launchSpeedMps) / Math.max(skidMps2, MIN_SKID_MPS2)
+      : Infinity;
   return timesMs.map(timeMs => {
     const elapsedS = (timeMs - impactMs) / 1000;
     const rollingS = Math.max(0, elapsedS - skidS);

@@ -5,31 +5,33 @@
 
 /** In thousandths of the time that Hermes takes to read one 720p frame, as is the budget. */
 const TASK_COSTS = {
-  plan: 0,
-  scene: 25,
+  plan: 2,
+  scene: 30,
   blobs: 40,
-  hypothesis: 5,
-  exposure: 12,
-  streak: 6,
-  outlineSearch: 31,
+  hypothesis: 3,
+  exposure: 16,
+  streak: 9,
+  outlineSearch: 43,
   outlineFit: 20,
-
-  track: 20,
+  track: 18,
 };
-const FRAME_BUDGET = 62;
+const FRAME_BUDGET = 66;
 
-/** @param {keyof typeof TASK_COSTS} type */
-export function addTask(tasks, type, run) {
+/**
+ * @param {keyof typeof TASK_COSTS} type
+ * @param {() => boolean} [isReady] The queue waits at this task while it returns false.
+ */
+export function addTask(tasks, type, run, isReady) {
   'worklet';
 
-  tasks.push({ cost: TASK_COSTS[type], run });
+  tasks.push({ cost: TASK_COSTS[type], run, isReady });
 }
 
 export function runTasks(tasks) {
   'worklet';
 
   let budget = FRAME_BUDGET;
-  while (tasks.length > 0 && tasks[0].cost <= budget) {
+  while (tasks.length > 0 && tasks[0].cost <= budget && (tasks[0].isReady?.() ?? true)) {
     const task = tasks.shift();
     budget -= task.cost;
     task.run();

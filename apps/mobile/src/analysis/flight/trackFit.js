@@ -22,6 +22,8 @@ const MIN_LATERAL_NOISE_PX = 0.12;
 const MIN_ALONG_NOISE_PX = 0.25;
 // What scatters the ball along its path, such as a bounce, also scatters it sideways.
 const MIN_LATERAL_TO_ALONG_NOISE = 0.12;
+// Of the track's length: no surface follows the roll model exactly.
+const ROLL_MODEL_ERROR = 0.004;
 const MIN_INLIER_CLOSENESS = 0.2;
 // With fewer observations an outlier cannot be told from the rest.
 const MIN_ROBUST_COUNT = 5;
@@ -98,8 +100,13 @@ function refineTrack(scene, observations, restWeight, previous) {
     lateralsPx,
     Math.max(MIN_LATERAL_NOISE_PX, MIN_LATERAL_TO_ALONG_NOISE * alongNoisePx),
   );
+  const last = observations[observations.length - 1];
+  const alongScalePx = Math.max(
+    alongNoisePx,
+    ROLL_MODEL_ERROR * Math.hypot(last.x - path.x, last.y - path.y),
+  );
   const closenesses = observations.map((_, index) => {
-    const sigmas = Math.hypot(alongsPx[index] / alongNoisePx, lateralsPx[index] / lateralNoisePx);
+    const sigmas = Math.hypot(alongsPx[index] / alongScalePx, lateralsPx[index] / lateralNoisePx);
     return observations.length < MIN_ROBUST_COUNT
       ? 1
       : Math.max(0, 1 - (sigmas / OUTLIER_SIGMAS) ** 2);

@@ -44,13 +44,14 @@ function predictMatches(analysis, track) {
 
   const { path, roll, impactMs } = track;
   const frames = analysis.history.map(image => ({ image, blobs: [] })).concat(analysis.frames);
+  const lastBlob = frames.flatMap(frame => frame.blobs).pop();
   const timesMs = frames.map(frame => frame.image.timestampMs);
   const distancesM = getRollDistancesM(roll, timesMs).map(distanceM => Math.max(0, distanceM));
   // The impact time is uncertain, so a frame shortly before it may already show movement.
   const startMs = impactMs - analysis.timing.intervalMs / 2;
   return getPathCircles(path, distancesM).flatMap((circle, index) => {
     const { image, blobs } = frames[index];
-    const blob = { x: circle.x, y: circle.y, gain: blobs[0]?.gain ?? 1 };
+    const blob = { x: circle.x, y: circle.y, gain: (blobs[0] ?? lastBlob).gain };
     const pxPerMs = (circle.pxPerM * roll.launchSpeedMps) / 1000;
     const isShown = image.timestampMs > startMs && circle.isInView;
     return isShown ? [{ image, blob, radiusPx: circle.radiusPx, pxPerMs }] : [];
@@ -87,7 +88,7 @@ function planGapFilling(analysis, blur, track) {
   predictMatches(analysis, track)
     .filter(match => !isObserved(observations, match))
     .forEach(match =>
-      addTask(tasks, 'outlineFit', () =>
+      addTask(tasks, blur.isStreak ? 'streak' : 'outlineFit', () =>
         observations.push(locatePredictedBall(scene, track.path, match, blur)),
       ),
     );
@@ -112,10 +113,15 @@ export function planLocation(analysis, candidate, matches) {
 function planCompletion(analysis, blur, track) {
   'worklet';
 
-  if (track === null || blur.isStreak) {
+  if (track === null) {
     finishAnalysis(analysis, track);
   } else {
-    planGapFilling(analysis, blur, track);
+    addTask(
+      analysis.tasks,
+      'plan',
+      () => planGapFilling(analysis, blur, track),
+      () => analysis.hasAllFrames,
+    );
   }
 }
 

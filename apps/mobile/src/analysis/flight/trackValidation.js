@@ -21,7 +21,7 @@ const MAX_START_OFFSET_RADII = 0.6;
 // which a bouncing ball or uneven timestamps also raise.
 const MAX_JITTER_SPEED_ERROR = 0.04;
 const MAX_MODEL_SPEED_ERROR = 0.08;
-const MAX_ANGLE_ERROR_DEG = 1;
+const MAX_ANGLE_ERROR_DEG = 1.5;
 
 function fitSlope(xs, ys) {
   'worklet';

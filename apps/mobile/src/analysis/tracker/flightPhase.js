@@ -21,11 +21,11 @@ function captureFrame(tracker, image) {
 
   const { flight, frameStore } = tracker;
   const storedCount = frameStore.flightImages.length;
-  flight.isCaptured = storeFlightFrame(frameStore, image);
+  const isLast = storeFlightFrame(frameStore, image);
   if (frameStore.flightImages.length > storedCount) {
-    addFlightImage(flight.analysis, frameStore.flightImages[storedCount]);
+    addFlightImage(flight.analysis, frameStore.flightImages[storedCount], frameStore.flightTimesMs);
   }
-  if (flight.isCaptured) {
+  if (isLast) {
     endFlightImages(flight.analysis, frameStore.flightTimesMs);
     tracker.events.push({ type: 'trackEnded' });
   }
@@ -41,9 +41,7 @@ export function startFlight(tracker, groundFrame, image) {
     impactMs: (history[history.length - 1].timestampMs + image.timestampMs) / 2,
     returnCheckMs: image.timestampMs,
     isAnnounced: false,
-    isCaptured: false,
   };
-  tracker.search = null;
   clearFlightFrames(tracker.frameStore);
   captureFrame(tracker, image);
 }
@@ -110,14 +108,14 @@ export function stepFlightPhase(tracker, image) {
   'worklet';
 
   const { flight } = tracker;
-  const { outcome } = flight.analysis;
-  const isComputing = flight.isCaptured && outcome === null;
+  const { timing, hasAllFrames, outcome } = flight.analysis;
+  const isComputing = timing !== null && outcome === null;
   const isCheckDue =
     !isComputing && image.timestampMs - flight.returnCheckMs >= RETURN_CHECK_INTERVAL_MS;
   if (isCheckDue && outcome?.type !== 'measured' && checkReturn(tracker, image)) {
     return;
   }
-  if (!flight.isCaptured) {
+  if (!hasAllFrames) {
     captureFrame(tracker, image);
   }
   runTasks(flight.analysis.tasks);

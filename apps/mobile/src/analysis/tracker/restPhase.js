@@ -22,11 +22,11 @@ function announceBall(tracker) {
   tracker.lastBall = circle;
   if (!tracker.isLineFixed) {
     tracker.ballPoint = [circle.x, circle.y];
+    tracker.search = null;
   }
   if (tracker.restAnnouncement === 'armed') {
     return;
   }
-  tracker.search = null;
   const groundFrame = tracker.isArmed ? getGroundFrame(tracker) : null;
   if (groundFrame !== null) {
     const targetPoint = getVisibleSegment(groundFrame, tracker.target.targetDistanceM)[1];
