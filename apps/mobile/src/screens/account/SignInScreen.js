@@ -38,7 +38,7 @@ export default function SignInScreen() {
   const scrollRef = useRef(null);
   const [canClose] = useState(isGuest);
 
-  // The keyboard or an error message can push the form out of view.
+  // The keyboard shrinks the scroll view, and the form is at its end.
   const scrollToForm = () => scrollRef.current?.scrollToEnd({ animated: false });
 
   const leaveAsGuest = async () => {
@@ -54,7 +54,6 @@ export default function SignInScreen() {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         onLayout={scrollToForm}
-        onContentSizeChange={scrollToForm}
       >
         <SignInHero onClose={canClose ? navigation.goBack : undefined} />
         <View style={[styles.panel, { paddingBottom }]}>
