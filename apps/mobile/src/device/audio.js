@@ -2,12 +2,15 @@
 
 import { appendFile, CachesDirectoryPath, writeFile } from '@dr.pogodin/react-native-fs';
 import { fromByteArray } from 'base64-js';
+import { Platform } from 'react-native';
 import Sound from 'react-native-sound';
 import { deleteFile } from './files';
 
-// Playback keeps ticks and speech audible when the ring switch is silent. The library's
-// mixWithOthers flag adds a Bluetooth option that is invalid for this category.
-Sound.setCategory('Playback');
+// On iOS the library's mixWithOthers flag adds a Bluetooth option that is invalid for Playback.
+const CAN_MIX_WITH_OTHERS = Platform.OS === 'android';
+
+// Playback keeps ticks and speech audible when the ring switch is silent.
+Sound.setCategory('Playback', CAN_MIX_WITH_OTHERS);
 
 let soundCount = 0;
 

@@ -34,12 +34,25 @@ async function importClip(sourcePath, clipName) {
   await moveFile(sourcePath, getClipPath(clipName));
 }
 
+function downloadToPath({ url, headers, path }) {
+  return new Promise((resolve, reject) => {
+    const download = downloadFile({
+      fromUrl: url,
+      toFile: path,
+      headers,
+      cacheable: false,
+      // When an interrupted download could be resumed, iOS calls this and never settles.
+      resumable: () => reject(new Error(`The download of ${url} was interrupted.`)),
+    });
+    download.promise.then(resolve, reject);
+  });
+}
+
 /** Resolves to the HTTP status code. Only a complete 200 response becomes the clip. */
 async function downloadClip({ url, headers, clipName }) {
   const partialPath = `${CachesDirectoryPath}/${clipName}.part`;
   try {
-    const download = downloadFile({ fromUrl: url, toFile: partialPath, headers, cacheable: false });
-    const { statusCode } = await download.promise;
+    const { statusCode } = await downloadToPath({ url, headers, path: partialPath });
     if (statusCode === 200) {
       await importClip(partialPath, clipName);
     }

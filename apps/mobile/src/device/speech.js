@@ -1,35 +1,49 @@
 /** The phone's text-to-speech engine. */
 
 import Speech from '@mhpdev/react-native-speech';
+import { Platform } from 'react-native';
 
 const VOICE_LANGUAGES = { en: 'en-US', ko: 'ko-KR' };
-
+// The library defaults to 0.5 on both platforms, which is half speed on Android.
+const NORMAL_RATES = { ios: 0.5, android: 1 };
 // An engine that is interrupted or has no voice may send no final event.
 const UTTERANCE_TIMEOUT_MS = 15_000;
 
+const utterancesById = new Map();
+
+function finishUtterance({ id }) {
+  const utterance = utterancesById.get(id);
+  if (utterance) {
+    utterancesById.delete(id);
+    clearTimeout(utterance.timerId);
+    utterance.resolve();
+  }
+}
+
+function waitForUtterance(id) {
+  return new Promise(resolve => {
+    const timerId = setTimeout(() => finishUtterance({ id }), UTTERANCE_TIMEOUT_MS);
+    utterancesById.set(id, { id, timerId, resolve });
+  });
+}
+
+Speech.onFinish(finishUtterance);
+Speech.onStopped(finishUtterance);
+Speech.onError(finishUtterance);
+
+// Android rejects every call when it has no engine. The app then continues without speech.
+const ignoreEngineError = () => {};
+
 export default {
   /** Queues `text`, and resolves when it has been spoken or stopped, or has failed. */
-  speakText: (text, language) =>
-    new Promise(resolve => {
-      const utteranceId = Speech.speak(text, { language: VOICE_LANGUAGES[language] });
-      const cleanupFunctions = [];
-      const finishUtterance = () => {
-        cleanupFunctions.splice(0).forEach(runCleanup => runCleanup());
-        resolve();
-      };
+  speakText(text, language) {
+    const options = { language: VOICE_LANGUAGES[language], rate: NORMAL_RATES[Platform.OS] };
+    return Speech.speak(text, options).then(waitForUtterance, ignoreEngineError);
+  },
 
-      const timer = setTimeout(finishUtterance, UTTERANCE_TIMEOUT_MS);
-      cleanupFunctions.push(() => clearTimeout(timer));
-      utteranceId.catch(finishUtterance);
-
-      [Speech.onFinish, Speech.onStopped, Speech.onError].forEach(addListener => {
-        const subscription = addListener(event => {
-          utteranceId.then(id => id === event.id && finishUtterance(), finishUtterance);
-        });
-        cleanupFunctions.push(() => subscription.remove());
-      });
-    }),
-
-  /** Android rejects when it has no engine; nothing is being spoken then. */
-  stopSpeaking: () => Speech.stop().catch(() => {}),
+  stopSpeaking() {
+    // The engine discards queued utterances without an event.
+    utterancesById.forEach(finishUtterance);
+    return Speech.stop().catch(ignoreEngineError);
+  },
 };

@@ -1,8 +1,9 @@
 /** Plays a clip, upright and cropped to cover the view. */
 
-import { useImperativeHandle, useMemo, useRef } from 'react';
+import { useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import Video from 'react-native-video';
+import createSeeker from './createSeeker';
 import videoViewPropTypes from './videoViewPropTypes';
 
 const DISPLAY_FRAME_MS = 16;
@@ -20,12 +21,17 @@ function VideoView({
 }) {
   const videoRef = useRef(null);
   const source = useMemo(() => ({ uri }), [uri]);
-
-  useImperativeHandle(
-    ref,
-    () => ({ seekTo: positionMs => videoRef.current.seek(positionMs / 1000) }),
-    [],
+  const [seeker] = useState(() =>
+    createSeeker(positionMs => videoRef.current?.seek(positionMs / 1000)),
   );
+  useImperativeHandle(ref, () => ({ seekTo: seeker.seekTo }), [seeker]);
+
+  const reportProgress = ({ currentTime }) => {
+    // During a seek the player can still report its previous position.
+    if (!seeker.isSeeking()) {
+      onProgress?.({ positionMs: 1000 * currentTime });
+    }
+  };
 
   return (
     <Video
@@ -42,7 +48,8 @@ function VideoView({
       disableFocus
       disableAudioSessionManagement
       onLoad={({ duration }) => onLoad?.({ durationMs: 1000 * duration })}
-      onProgress={({ currentTime }) => onProgress?.({ positionMs: 1000 * currentTime })}
+      onProgress={reportProgress}
+      onSeek={seeker.finishSeek}
       onEnd={onEnd}
       onError={({ error }) => onError?.(new Error(`Cannot play ${uri}.`, { cause: error }))}
     />
