@@ -1,12 +1,21 @@
 /** Text in one of the type scale's styles and one of the theme's colour tokens. */
 
 import PropTypes from 'prop-types';
-import { Text } from 'react-native';
+import { PixelRatio, StyleSheet, Text } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { typography } from '../typography';
 import { stylePropType } from '../propTypes';
 
 export const MAX_FONT_SCALE = 1.5;
+
+/**
+ * Makes a line's box one point taller than the line. A line height does not shrink with the font,
+ * so if rounding shortens the box, iOS finds no size that fits and draws the text at 4 points.
+ */
+function createFitStyle(textStyle, { allowFontScaling = true }) {
+  const fontScale = allowFontScaling ? Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE) : 1;
+  return { minHeight: fontScale * StyleSheet.flatten(textStyle).lineHeight + 1, marginBottom: -1 };
+}
 
 function AppText({
   variant = 'body',
@@ -16,11 +25,12 @@ function AppText({
   ...textProps
 }) {
   const { colors } = useTheme();
+  const textStyle = [typography[variant], { color: colors[color], textAlign: align }, style];
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       lineBreakStrategyIOS="hangul-word"
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[textProps.adjustsFontSizeToFit && createFitStyle(textStyle, textProps), textStyle]}
       {...textProps}
     />
   );
