@@ -75,7 +75,6 @@ export function createCameraHardware({ platform, position, ...sceneOptions }) {
     scene,
     captureFrame,
     devices: ['back', 'front'].map(devicePosition => buildDevice(platform, devicePosition)),
-    recordingPath: isIos ? 'file:///tmp/recording.mp4' : '/tmp/recording.mp4',
     readGravity: () => readGravitySensor(scene.getSettings().pose, position),
   };
 }

@@ -2,9 +2,12 @@
 
 import PropTypes from 'prop-types';
 import { useImperativeHandle, useLayoutEffect } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
+import { phoneState, TEMPORARY_DIRECTORY } from './phoneState';
 
 export { getCameraFormat } from 'react-native-vision-camera/lib/commonjs/devices/getCameraFormat';
+
+const RECORDING_PATH = `${TEMPORARY_DIRECTORY}/recording.mp4`;
 
 /** `{hardware, transferWorklet, permission, permissionAnswer, cameraProps, recording, focusPoint}` */
 export const nativeState = {};
@@ -27,19 +30,21 @@ const cameraHandle = {
       options.onRecordingError(new Error('capture/recording-in-progress'));
     } else {
       nativeState.recording = { ...options, startMs: nativeState.hardware.scene.getTimeMs() };
+      phoneState.files.set(RECORDING_PATH, Buffer.from('recording'));
     }
   },
   stopRecording() {
-    const { scene, recordingPath } = nativeState.hardware;
-    const stopMs = scene.getTimeMs();
+    const stopMs = nativeState.hardware.scene.getTimeMs();
+    const path = Platform.OS === 'ios' ? `file://${RECORDING_PATH}` : RECORDING_PATH;
     return endRecording(({ onRecordingFinished, startMs }) =>
-      onRecordingFinished({ path: recordingPath, duration: (stopMs - startMs) / 1000 }),
+      onRecordingFinished({ path, duration: (stopMs - startMs) / 1000 }),
     );
   },
   cancelRecording: () =>
-    endRecording(({ onRecordingError }) =>
-      onRecordingError(new Error('capture/recording-canceled')),
-    ),
+    endRecording(({ onRecordingError }) => {
+      phoneState.files.delete(RECORDING_PATH);
+      onRecordingError(new Error('capture/recording-canceled'));
+    }),
   async focus(point) {
     nativeState.focusPoint = point;
   },
