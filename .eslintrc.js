@@ -18,6 +18,28 @@ const NATIVE_ONLY_PACKAGES = [
   'react-native-worklets-core',
 ];
 
+const RESTRICTED_STATEMENTS = ['ForInStatement', 'LabeledStatement', 'WithStatement'];
+
+const MISSING_HERMES_APIS = [
+  'Identifier[name=/^(structuredClone|TextDecoder|crypto)$/]',
+  'MemberExpression[property.name=/^(toSorted|throwIfAborted)$/]',
+  'MemberExpression[object.name=/^(Array|Map|Object|Promise)$/][property.name=/^(fromAsync|groupBy|try)$/]',
+  'MemberExpression[object.name="AbortSignal"]',
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+];
+
+// These work in Node and in the browser, and fail only on a phone.
+const PHONE_RESTRICTIONS = [
+  {
+    selector: MISSING_HERMES_APIS.join(', '),
+    message: "The phone's JavaScript runtime lacks this API.",
+  },
+  {
+    selector: ':function[body.body.0.directive="worklet"] > AssignmentPattern > Identifier.right',
+    message: "A worklet's default parameter cannot read a captured value.",
+  },
+];
+
 // A layer imports only from itself and from the layers listed after it.
 const LAYERS = [
   ['navigation'],
@@ -60,7 +82,7 @@ module.exports = {
     // The resolver does not read `exports`, which is this package's only entry point.
     'import/no-unresolved': ['error', { ignore: ['^@react-native/metro-config$'] }],
     'import/prefer-default-export': 'off',
-    'no-restricted-syntax': ['error', 'ForInStatement', 'LabeledStatement', 'WithStatement'],
+    'no-restricted-syntax': ['error', ...RESTRICTED_STATEMENTS],
     'react/forbid-prop-types': 'off',
     'react/jsx-props-no-spreading': 'off',
     'react/jsx-filename-extension': ['error', { extensions: ['.js'] }],
@@ -72,6 +94,10 @@ module.exports = {
       files: ['*.js'],
       parser: 'espree',
       parserOptions: { ecmaVersion: 2022, sourceType: 'module' },
+    },
+    {
+      files: ['apps/mobile/src/**'],
+      rules: { 'no-restricted-syntax': ['error', ...RESTRICTED_STATEMENTS, ...PHONE_RESTRICTIONS] },
     },
     {
       files: ['apps/mobile/src/**'],
