@@ -3,12 +3,13 @@
 import { computeQuantile } from '../math/statistics';
 import { MAGNITUDE_PER_LUMA, mapTileCircle, TILE_SIZE } from './gradientTile';
 
-// Half-widths of two concentric squares: one inside the ball and one around it.
-const INNER_RADII = 0.55;
-const OUTER_RADII = 1.3;
+// One square lies inside the ball, and four small ones at its sides.
+const INNER_HALF_WIDTH_RADII = 0.6;
+const SIDE_HALF_WIDTH_CELLS = 2;
 const CENTER_STEP_CELLS = 2;
 const RADIUS_STEP_CELLS = 2;
 const MIN_SMOOTHNESS = 0.25;
+const OFF_CENTER_WEIGHT = 0.7;
 const MIN_TEXTURE_MAGNITUDE = 4 * MAGNITUDE_PER_LUMA;
 const TEXTURE_PROBE_STRIDE = 37;
 
@@ -49,29 +50,37 @@ export function findSmoothSpot(tile, minRadius, maxRadius, reach) {
     return null;
   }
   const table = createSummedAreaTable(tile.magnitudes, textureMagnitude);
-  const sumSquare = (center, half) => {
+  const averageSquare = (center, half) => {
     const corner = center - half * size - half;
     const side = 2 * half + 1;
     const below = corner + side * size;
-    return table[below + side] - table[below] - table[corner + side] + table[corner];
+    return (table[below + side] - table[below] - table[corner + side] + table[corner]) / side ** 2;
   };
+  const minDifference = MIN_SMOOTHNESS * textureMagnitude;
+  // The putter, which is also smooth, may cover one side.
+  const measureSurroundings = (center, offset) =>
+    [offset, -offset, offset * size, -offset * size]
+      .map(step => averageSquare(center + step, SIDE_HALF_WIDTH_CELLS))
+      .sort((a, b) => a - b)[1];
   let best = null;
-  let bestDifference = MIN_SMOOTHNESS * textureMagnitude;
+  let bestScore = 0;
   for (let radius = minRadius + 1; radius < maxRadius; radius += RADIUS_STEP_CELLS) {
-    const inner = Math.round(INNER_RADII * radius);
-    const outer = Math.round(OUTER_RADII * radius);
-    const innerArea = (2 * inner + 1) ** 2;
-    const ringArea = (2 * outer + 1) ** 2 - innerArea;
-    for (let row = outer; row < size - outer - 1; row += CENTER_STEP_CELLS) {
-      for (let column = outer; column < size - outer - 1; column += CENTER_STEP_CELLS) {
-        const innerSum = sumSquare(row * size + column, inner);
-        const ringMean = (sumSquare(row * size + column, outer) - innerSum) / ringArea;
-        const difference = ringMean - innerSum / innerArea;
-        if (
-          difference > bestDifference &&
-          Math.hypot(row - size / 2, column - size / 2) <= radius + reach
-        ) {
-          bestDifference = difference;
+    const innerHalf = Math.round(INNER_HALF_WIDTH_RADII * radius - 0.5);
+    const margin = Math.max(
+      radius + 1 + SIDE_HALF_WIDTH_CELLS,
+      Math.round(size / 2 - radius - reach),
+    );
+    for (let row = margin; row < size - margin - 1; row += CENTER_STEP_CELLS) {
+      for (let column = margin; column < size - margin - 1; column += CENTER_STEP_CELLS) {
+        const inner = averageSquare(row * size + column, innerHalf);
+        if (textureMagnitude - inner < Math.max(minDifference, bestScore)) {
+          continue;
+        }
+        const difference = measureSurroundings(row * size + column, radius + 1) - inner;
+        const isCentral = Math.hypot(row - size / 2, column - size / 2) <= radius;
+        const score = isCentral ? difference : OFF_CENTER_WEIGHT * difference;
+        if (difference >= minDifference && score > bestScore) {
+          bestScore = score;
           best = { column, row, radius };
         }
       }

@@ -12,10 +12,11 @@ import { fitOutline, searchOutline } from '../outline/outlineFit';
 import { getPathCircles, getPathDistancesM } from './ballPath';
 import { locateStreak, measureExposureMs } from './streak';
 
-// Between these blurs, both the outline and the streak are tried.
-const MIN_STREAK_BLUR_RADII = 0.4;
 const MAX_OUTLINE_BLUR_RADII = 1.5;
+// Just above the weight of the poorest outline, so a streak is chosen only when outlines fail.
 const STREAK_WEIGHT = 0.06;
+// Nearer than this, the background shows the resting ball instead of the ground.
+const MIN_STREAK_DISTANCE_RADII = 2;
 const MIN_SUPPORT = 0.22;
 const SEARCH_ERROR_PX = 4;
 const PREDICTION_ERROR_PX = 3;
@@ -57,7 +58,11 @@ function observeStreak(scene, path, match, blurPx) {
   'worklet';
 
   const center = locateStreak(scene, path, match, blurPx);
-  if (center === null) {
+  const { ball } = scene;
+  if (
+    center === null ||
+    Math.hypot(center.x - ball.x, center.y - ball.y) < MIN_STREAK_DISTANCE_RADII * ball.radiusPx
+  ) {
     return null;
   }
   const leadingEnd = {
@@ -76,11 +81,8 @@ export function listBlurs(scene, hypothesis, intervalMs) {
   const exposureMs = estimateExposureMs(scene, hypothesis, intervalMs);
   const blursRadii = hypothesis.matches.map(match => (exposureMs * match.pxPerMs) / match.radiusPx);
   const blurRadii = computeMean(blursRadii);
-  return [false, true]
-    .filter(isStreak =>
-      isStreak ? blurRadii >= MIN_STREAK_BLUR_RADII : blurRadii <= MAX_OUTLINE_BLUR_RADII,
-    )
-    .map(isStreak => ({ exposureMs, isStreak }));
+  const streak = { exposureMs, isStreak: true };
+  return blurRadii > MAX_OUTLINE_BLUR_RADII ? [streak] : [{ exposureMs, isStreak: false }, streak];
 }
 
 /** @returns {Observation | null} The ball near the matched blob. */

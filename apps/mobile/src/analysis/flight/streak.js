@@ -8,11 +8,12 @@ const ALONG_BAND_RADII = 0.5;
 const BAND_CHORD_RADII = 1.9;
 const BAND_SAMPLE_COUNT = 9;
 const MIN_CONTRAST_LUMA = 6;
+const TEXTURE_WEIGHT = 4;
 const LEAD_RADII = 3.5;
 const SIDE_RADII = 2.2;
 const MAX_BLUR_RADII = 12;
 // A streak ends where its contrast falls to this fraction of the peak.
-const END_LEVEL = 0.2;
+const END_LEVEL = 0.25;
 // Bounds on the width of a ball's streak; a putter's is wider.
 const MIN_WIDTH_RADII = 1.1;
 const MAX_WIDTH_RADII = 2.7;
@@ -20,7 +21,8 @@ const MAX_WIDTH_RADII = 2.7;
 /**
  * Returns the ball's opacity along a line through `center`, from `band.fromPx` to `band.toPx`. Each
  * value is a least-squares estimate from `band.halfWidthPx` on both sides: how far the pixels moved
- * from the background's luma toward the ball's. A shadow moves them the other way.
+ * from the background's luma toward the ball's. A shadow moves them the other way. Steps between
+ * pixels count extra: a ball hides the ground's texture even where it is no brighter.
  */
 function sampleProfile(scene, match, center, band) {
   'worklet';
@@ -33,11 +35,14 @@ function sampleProfile(scene, match, center, band) {
   const sampleCount = BAND_SAMPLE_COUNT;
   const acrossX = (-2 * band.halfWidthPx * unitY) / (sampleCount - 1);
   const acrossY = (2 * band.halfWidthPx * unitX) / (sampleCount - 1);
+  const textureWeight = TEXTURE_WEIGHT;
   const minEnergy = sampleCount * MIN_CONTRAST_LUMA ** 2;
   const profile = [];
   for (let alongPx = fromPx; alongPx <= toPx; alongPx += match.radiusPx / SAMPLES_PER_RADIUS) {
     let x = center.x + alongPx * unitX + band.halfWidthPx * unitY;
     let y = center.y + alongPx * unitY - band.halfWidthPx * unitX;
+    let previousContrast = 0;
+    let previousChange = 0;
     let product = 0;
     let energy = minEnergy;
     for (let index = 0; index < sampleCount; index += 1) {
@@ -45,8 +50,13 @@ function sampleProfile(scene, match, center, band) {
         const pixelIndex = offset + (y | 0) * rowStride + (x | 0);
         const groundLuma = gain * backgroundPixels[pixelIndex];
         const contrastLuma = ballLuma - groundLuma;
-        product += (pixels[pixelIndex] - groundLuma) * contrastLuma;
-        energy += contrastLuma * contrastLuma;
+        const changeLuma = pixels[pixelIndex] - groundLuma;
+        const textureLuma = index === 0 ? 0 : contrastLuma - previousContrast;
+        product +=
+          changeLuma * contrastLuma + textureWeight * (changeLuma - previousChange) * textureLuma;
+        energy += contrastLuma * contrastLuma + textureWeight * textureLuma * textureLuma;
+        previousContrast = contrastLuma;
+        previousChange = changeLuma;
       }
       x += acrossX;
       y += acrossY;
@@ -60,7 +70,9 @@ function sampleProfile(scene, match, center, band) {
 function measureExtent(scene, match, center, band) {
   'worklet';
 
-  const profile = sampleProfile(scene, match, center, band);
+  const profile = sampleProfile(scene, match, center, band).map(
+    (value, index, values) => (values[index - 1] ?? value) + value + (values[index + 1] ?? value),
+  );
   const stepPx = match.radiusPx / SAMPLES_PER_RADIUS;
   const nearStart = Math.max(0, Math.round(-band.fromPx / stepPx) - SAMPLES_PER_RADIUS);
   const peak = Math.max(...profile.slice(nearStart, nearStart + 2 * SAMPLES_PER_RADIUS));

@@ -5,7 +5,6 @@
  * @property {import('./ballPath').BallPath} path
  * @property {import('./rollModel').Roll} roll
  * @property {import('./ballLocation').Observation[]} inliers
- * @property {number} impactMs
  * @property {number} lateralNoisePx Robust standard deviation across the path.
  * @property {number} alongNoisePx The same along it.
  */
@@ -18,8 +17,7 @@ import { MIN_TRACK_FRAME_COUNT } from './trackHypotheses';
 const ITERATION_COUNT = 4;
 const SIGMA_PER_MEDIAN = 1.48;
 const OUTLIER_SIGMAS = 4;
-const MIN_LATERAL_NOISE_PX = 0.12;
-const MIN_ALONG_NOISE_PX = 0.25;
+
 // What scatters the ball along its path, such as a bounce, also scatters it sideways.
 const MIN_LATERAL_TO_ALONG_NOISE = 0.12;
 // Of the track's length: no surface follows the roll model exactly.
@@ -67,7 +65,7 @@ function estimateNoisePx(residualsPx, minNoisePx) {
 }
 
 /** One round of iteratively reweighted least squares. */
-function refineTrack(scene, observations, restWeight, previous) {
+function refineTrack(scene, observations, previous, { restWeight, minNoisePx }) {
   'worklet';
 
   const weights = observations.map(
@@ -95,10 +93,10 @@ function refineTrack(scene, observations, restWeight, previous) {
   const lateralsPx = observations.map(
     point => (point.y - path.y) * path.unitX - (point.x - path.x) * path.unitY,
   );
-  const alongNoisePx = estimateNoisePx(alongsPx, MIN_ALONG_NOISE_PX);
+  const alongNoisePx = estimateNoisePx(alongsPx, minNoisePx);
   const lateralNoisePx = estimateNoisePx(
     lateralsPx,
-    Math.max(MIN_LATERAL_NOISE_PX, MIN_LATERAL_TO_ALONG_NOISE * alongNoisePx),
+    Math.max(minNoisePx, MIN_LATERAL_TO_ALONG_NOISE * alongNoisePx),
   );
   const last = observations[observations.length - 1];
   const alongScalePx = Math.max(
@@ -115,22 +113,13 @@ function refineTrack(scene, observations, restWeight, previous) {
   return { path, roll, inliers, closenesses, alongNoisePx, lateralNoisePx };
 }
 
-/** Uneven timestamps can put the roll's start after a frame in which the ball has already moved. */
-function findImpactMs({ path, roll, inliers }) {
-  'worklet';
-
-  const { timestampMs } = inliers[0];
-  const distanceM = getPathDistancesM(path, inliers)[0];
-  const isContradicted = timestampMs <= roll.impactMs && distanceM > 0;
-  return isContradicted ? timestampMs - (1000 * distanceM) / roll.launchSpeedMps : roll.impactMs;
-}
-
 /**
- * @param {number} restWeight The weight of the resting position as a point of the path.
  * @param {import('./rollModel').Roll} startRoll
+ * @param {{restWeight: number, minNoisePx: number}} options The weight of the resting position as
+ *   a point of the path, and the least error that an observation is assumed to have.
  * @returns {Track | null}
  */
-export function fitTrack(scene, observations, restWeight, startRoll) {
+export function fitTrack(scene, observations, startRoll, options) {
   'worklet';
 
   if (observations.length < MIN_TRACK_FRAME_COUNT) {
@@ -138,9 +127,7 @@ export function fitTrack(scene, observations, restWeight, startRoll) {
   }
   let track = { roll: startRoll, closenesses: observations.map(() => 1), alongNoisePx: 1 };
   for (let iteration = 0; iteration < ITERATION_COUNT && track !== null; iteration += 1) {
-    track = refineTrack(scene, observations, restWeight, track);
+    track = refineTrack(scene, observations, track, options);
   }
-  return track !== null && track.inliers.length >= MIN_TRACK_FRAME_COUNT
-    ? { ...track, impactMs: findImpactMs(track) }
-    : null;
+  return track !== null && track.inliers.length >= MIN_TRACK_FRAME_COUNT ? track : null;
 }

@@ -18,7 +18,9 @@ import { fitTrack } from './trackFit';
 import { evaluateTrack } from './trackValidation';
 
 const REST_WEIGHT = 1;
-const STREAK_REST_WEIGHT = 0.01;
+const STREAK_REST_WEIGHT = 0.06;
+const OUTLINE_NOISE_PX = 0.15;
+const STREAK_NOISE_RADII = 0.12;
 const MIN_DISPLACEMENT_PX = 1;
 const SEED_COUNT = 3;
 // A track this tight predicts the other frames well enough to spare them the search.
@@ -35,20 +37,23 @@ function fitObservations(scene, blur, observations, startRoll) {
         Math.hypot(point.x - scene.ball.x, point.y - scene.ball.y) >= MIN_DISPLACEMENT_PX,
     )
     .sort((a, b) => a.timestampMs - b.timestampMs);
-  return fitTrack(scene, points, blur.isStreak ? STREAK_REST_WEIGHT : REST_WEIGHT, startRoll);
+  const options = blur.isStreak
+    ? { restWeight: STREAK_REST_WEIGHT, minNoisePx: STREAK_NOISE_RADII * scene.ball.radiusPx }
+    : { restWeight: REST_WEIGHT, minNoisePx: OUTLINE_NOISE_PX };
+  return fitTrack(scene, points, startRoll, options);
 }
 
 /** Returns a match at the fitted position for each stored frame that shows the moving ball. */
 function predictMatches(analysis, track) {
   'worklet';
 
-  const { path, roll, impactMs } = track;
+  const { path, roll } = track;
   const frames = analysis.history.map(image => ({ image, blobs: [] })).concat(analysis.frames);
   const lastBlob = frames.flatMap(frame => frame.blobs).pop();
   const timesMs = frames.map(frame => frame.image.timestampMs);
   const distancesM = getRollDistancesM(roll, timesMs).map(distanceM => Math.max(0, distanceM));
   // The impact time is uncertain, so a frame shortly before it may already show movement.
-  const startMs = impactMs - analysis.timing.intervalMs / 2;
+  const startMs = roll.impactMs - analysis.timing.intervalMs / 2;
   return getPathCircles(path, distancesM).flatMap((circle, index) => {
     const { image, blobs } = frames[index];
     const blob = { x: circle.x, y: circle.y, gain: (blobs[0] ?? lastBlob).gain };
@@ -82,9 +87,7 @@ function planGapFilling(analysis, blur, track) {
       track.inliers.map(point => point.weight),
       0.5,
     );
-  const observations = track.inliers.filter(
-    point => point.timestampMs > track.impactMs && point.weight >= minWeight && !point.isRough,
-  );
+  const observations = track.inliers.filter(point => point.weight >= minWeight && !point.isRough);
   predictMatches(analysis, track)
     .filter(match => !isObserved(observations, match))
     .forEach(match =>

@@ -14,8 +14,9 @@ const MAX_SPEED_MPS = 8;
 // A ball that gains this share of its speed is being pushed or carried.
 const MAX_SPEED_GAIN = 0.25;
 // The resting radius scales the speed, and a shorter arc does not determine it.
-const MIN_REST_SUPPORT = 0.42;
+const MIN_REST_SUPPORT = 0.47;
 const MIN_SEEN_FRACTION = 0.5;
+const MAX_UNNOTICED_SHIFT_PX = 3;
 const MAX_START_OFFSET_RADII = 0.6;
 // Standard errors of the speed: from the positions' jitter, and from their distance to the roll,
 // which a bouncing ball or uneven timestamps also raise.
@@ -101,6 +102,19 @@ function isPushed(track) {
   return -roll.skidMps2 * durationS > MAX_SPEED_GAIN * roll.launchSpeedMps;
 }
 
+/** Bounds the roll's start by what the frames show: the ball at rest, and then moving. */
+function findImpactMs({ path, roll, inliers }, timing) {
+  'worklet';
+
+  const msPerM = 1000 / roll.launchSpeedMps;
+  const firstMs = inliers[0].timestampMs;
+  const impactMs =
+    roll.impactMs < firstMs
+      ? roll.impactMs
+      : firstMs - msPerM * getPathDistancesM(path, inliers)[0];
+  return Math.max(impactMs, timing.restMs - (msPerM * MAX_UNNOTICED_SHIFT_PX) / path.pxPerM);
+}
+
 /** Returns the fitted ball at those of `timesMs` when it has been struck and is in view. */
 function listVisibleBalls({ path, roll, impactMs }, timesMs) {
   'worklet';
@@ -134,8 +148,10 @@ function measureSpeedMps(track, frameTimesMs) {
  * @returns {{type: 'measured', impactMs: number, speedMps: number, startAngleDeg: number,
  *   ballPath: object[]} | {type: 'notStruck' | 'shortTravel' | 'implausibleTrack'}}
  */
-export function evaluateTrack(scene, track, timing) {
+export function evaluateTrack(scene, fittedTrack, timing) {
   'worklet';
+
+  const track = { ...fittedTrack, impactMs: findImpactMs(fittedTrack, timing) };
 
   const { path, roll, inliers, impactMs } = track;
   if (isPushed(track)) {
