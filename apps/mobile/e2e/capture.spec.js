@@ -126,11 +126,10 @@ test("the front camera's mirrored frames keep left and right", async ({ page }) 
 
 test('a moved phone asks for the line again, then measures', async ({ page }) => {
   await startSession(page);
-  await controlCamera(page, 'advanceTime', 1500);
   await controlCamera(page, 'movePhone');
   await expect(page.getByText('The phone moved')).toBeVisible();
 
-  await tapBall(page);
+  await expect(page.getByTestId('ball-locked')).toBeVisible();
   await page.getByRole('radio', { name: 'Target' }).click();
   await tapTarget(page);
   await getButton(page, 'Confirm line').click();

@@ -111,7 +111,6 @@ test('capture problems', async ({ page, t, saveScreenshot }) => {
 
   await controlCamera(page, 'showBall');
   await waitForCaptureState(page, 'armed');
-  await controlCamera(page, 'advanceTime', 1500);
   await controlCamera(page, 'movePhone');
   await waitForCaptureState(page, 'setup');
   await saveScreenshot('setup-phone-moved');

@@ -59,10 +59,10 @@ export default function createCaptureStore({ files, targetDistanceM, aimMode }) 
         camera = handle;
       },
 
-      /** Looks for the ball where it last was, because the phone or the tracker may have changed. */
+      /** Locks the ball where it last was. After a moved phone, the tracker searches by itself. */
       relockBall() {
         const { ball, ballPoint } = get().aim;
-        if (ballPoint) {
+        if (ballPoint && !get().machine.hasPhoneMoved) {
           dispatchEvent({ type: 'ballPlaced', point: ball ? [ball.x, ball.y] : ballPoint });
         }
       },

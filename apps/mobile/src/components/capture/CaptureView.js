@@ -20,7 +20,7 @@ import VoiceButton from './VoiceButton';
 
 function CaptureView({ capture, accessory = undefined, onEditTarget = undefined, onEndSession }) {
   const { t } = useTranslation('capture');
-  const { formatTargetDistance } = useFormatter();
+  const distance = useFormatter().formatTargetDistance(capture.targetDistanceM).text;
   const tempo = useCaptureTempo(capture);
 
   if (capture.putt) {
@@ -46,7 +46,8 @@ function CaptureView({ capture, accessory = undefined, onEditTarget = undefined,
           variant="overlay"
           icon="flag"
           iconColor="primary"
-          label={t('target', { distance: formatTargetDistance(capture.targetDistanceM).text })}
+          aria-label={t('target', { distance })}
+          label={distance}
           trailingIcon={onEditTarget && 'chevron-down'}
           onPress={onEditTarget}
         />

@@ -41,6 +41,7 @@ const AIM_UPDATES = {
   ballLocked: ({ ball }) => ({ ballStatus: 'locked', ball }),
   ballNotFound: clearBall,
   ballLost: clearBall,
+  phoneMoved: () => ({ ...clearBall(), selectedPoint: 'ball' }),
   ballSkipped: () => ({ isBallSkipped: true }),
   targetPlaced: ({ point }) => ({ targetPoint: point, selectedPoint: 'target' }),
   pointSelected: ({ pointName }) => ({ selectedPoint: pointName }),

@@ -160,7 +160,7 @@ const TRANSITIONS = {
     outcomeDiscarded: prepareNextPutt,
   },
   'error.cameraFailed': {
-    cameraRestarted: state => openSetup({ ...state, hasCameraError: false }),
+    cameraRestarted: state => openSetup({ ...state, hasCameraError: false, hasPhoneMoved: false }),
   },
 };
 

@@ -70,12 +70,12 @@ function PuttResult({ capture, accessory = undefined, onEditTarget = undefined, 
       {accessory}
       {isAnalysed ? (
         <>
-          <OfflineCard offlineCm={putt.offlineCm} numeralScale={numeralScale} />
-          <MetricsCard putt={putt} numeralScale={numeralScale} />
-          <StrokeCard putt={putt} />
           {!putt.clipLocalUri && !hasLowStorage && (
             <Notice tone="warning" message={t('notice.recordingFailed')} />
           )}
+          <OfflineCard offlineCm={putt.offlineCm} numeralScale={numeralScale} />
+          <MetricsCard putt={putt} numeralScale={numeralScale} />
+          <StrokeCard putt={putt} />
         </>
       ) : (
         <FailedPutt />
