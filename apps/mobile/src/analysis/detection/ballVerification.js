@@ -11,6 +11,8 @@ export const CONCLUSIVE_SUPPORT = 0.65;
 const MIN_SUPPORT = 0.33;
 // Any speck has a few pixels of round outline.
 const MIN_SUPPORTED_ARC_PX = 34;
+// The end of a putter touches a circle on three sides, but each only briefly.
+const MIN_ARC_RAD = 1.2;
 const MIN_CONTRAST_LUMA = 8;
 const MIN_COARSE_SUPPORT = 0.25;
 const MAX_RADIUS_CHANGE_FACTOR = 1.7;
@@ -56,6 +58,7 @@ export function verifyBall(camera, image, roughOutline) {
   const fit = measureOutline(createStillView(camera, image), roughOutline);
   const isBall =
     fit.support >= MIN_SUPPORT &&
+    fit.arcRad >= MIN_ARC_RAD &&
     2 * Math.PI * fit.radiusPx * fit.support >= MIN_SUPPORTED_ARC_PX &&
     fit.contrastLuma >= MIN_CONTRAST_LUMA &&
     measureRoughnessLuma(image, fit) <= MAX_ROUGHNESS_RATIO * fit.support * fit.contrastLuma;

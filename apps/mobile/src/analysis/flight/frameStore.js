@@ -15,6 +15,7 @@ const CONSECUTIVE_FRAME_COUNT = 11;
 // At high frame rates ten frames span a few centimetres; sparser later frames steady the fit.
 export const MIN_FLIGHT_MS = 140;
 const SPARSE_INTERVAL_MS = 16;
+const USUAL_FLIGHT_FRAME_COUNT = 17;
 
 export function createFrameStore() {
   'worklet';
@@ -44,6 +45,15 @@ export function storeRestFrame(store, image, ball) {
   const reachPx = Math.ceil(HISTORY_RADII * ball.radiusPx);
   const recycled = history.length === HISTORY_COUNT ? history.shift() : null;
   history.push(copyRows(image, ball.y - reachPx, ball.y + reachPx, recycled));
+}
+
+/** Allocates one more frame of the pool, so that the first putt does not have to. */
+export function growFlightPool(store, image) {
+  'worklet';
+
+  if (store.flightPool.length < USUAL_FLIGHT_FRAME_COUNT) {
+    store.flightPool.push(copyRows(image, 0, Infinity, null));
+  }
 }
 
 export function clearFlightFrames(store) {

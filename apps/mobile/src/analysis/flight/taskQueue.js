@@ -5,17 +5,19 @@
 
 /** In thousandths of the time that Hermes takes to read one 720p frame, as is the budget. */
 const TASK_COSTS = {
+  frameCopy: 26,
+  returnCheck: 14,
   plan: 2,
   scene: 30,
-  blobs: 40,
-  hypothesis: 3,
+  blobs: 30,
+  hypothesis: 6,
   exposure: 16,
   streak: 9,
   outlineSearch: 43,
   outlineFit: 20,
-  track: 18,
+  track: 27,
 };
-const FRAME_BUDGET = 66;
+const FRAME_BUDGET = 70;
 
 /**
  * @param {keyof typeof TASK_COSTS} type
@@ -27,10 +29,11 @@ export function addTask(tasks, type, run, isReady) {
   tasks.push({ cost: TASK_COSTS[type], run, isReady });
 }
 
-export function runTasks(tasks) {
+/** `finishedTypes` lists the work that this frame has already done outside the queue. */
+export function runTasks(tasks, finishedTypes) {
   'worklet';
 
-  let budget = FRAME_BUDGET;
+  let budget = finishedTypes.reduce((rest, type) => rest - TASK_COSTS[type], FRAME_BUDGET);
   while (tasks.length > 0 && tasks[0].cost <= budget && (tasks[0].isReady?.() ?? true)) {
     const task = tasks.shift();
     budget -= task.cost;

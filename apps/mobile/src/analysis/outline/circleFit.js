@@ -23,26 +23,40 @@ import { solveSymmetricSystem } from '../math/linearSystem';
 const ITERATION_COUNT = 5;
 const TOLERANCE_DECAY = 0.62;
 const INLIER_TOLERANCE_FRACTION = 0.6;
+const MAX_ARC_GAP_RAD = 0.6;
 // Keeps the step finite when the edges cover only a short arc.
 const DAMPING = 0.002;
 
-function summarizeFit(edgeSet, x, y, radiusPx) {
+function listInliers(edgeSet, { x, y, radiusPx }) {
   'worklet';
 
-  const { edges, rayCount } = edgeSet;
   const { abs, hypot } = Math;
-  let inlierCount = 0;
-  let contrastSum = 0;
-  for (let index = 0; index < edges.length; index += 1) {
-    const edge = edges[index];
-    const residualPx = hypot(edge.x - x, edge.y - y) - radiusPx;
-    if (abs(residualPx) < INLIER_TOLERANCE_FRACTION * edge.tolerancePx) {
-      inlierCount += 1;
-      contrastSum += edge.contrastLuma;
-    }
+  return edgeSet.edges.filter(
+    edge =>
+      abs(hypot(edge.x - x, edge.y - y) - radiusPx) < INLIER_TOLERANCE_FRACTION * edge.tolerancePx,
+  );
+}
+
+/** Returns the longest nearly unbroken run of edges on `circle`, in radians. */
+export function measureLongestArcRad(edgeSet, circle) {
+  'worklet';
+
+  const anglesRad = listInliers(edgeSet, circle).map(edge =>
+    Math.atan2(edge.y - circle.y, edge.x - circle.x),
+  );
+  let longestRad = 0;
+  let arcRad = 0;
+  // Two turns, because an arc may include the first ray.
+  for (let index = 1; index < 2 * anglesRad.length; index += 1) {
+    const gapRad =
+      (anglesRad[index % anglesRad.length] -
+        anglesRad[(index - 1) % anglesRad.length] +
+        2 * Math.PI) %
+      (2 * Math.PI);
+    arcRad = gapRad <= MAX_ARC_GAP_RAD ? arcRad + gapRad : 0;
+    longestRad = Math.max(longestRad, arcRad);
   }
-  const contrastLuma = contrastSum / Math.max(1, inlierCount);
-  return { x, y, radiusPx, support: inlierCount / rayCount, contrastLuma };
+  return Math.min(longestRad, 2 * Math.PI);
 }
 
 /**
@@ -102,5 +116,13 @@ export function fitCircle(edgeSet, start, isRadiusFree, startToleranceFactor) {
     y += step[1];
     radiusPx += step[2];
   }
-  return summarizeFit(edgeSet, x, y, radiusPx);
+  const inliers = listInliers(edgeSet, { x, y, radiusPx });
+  const contrastSum = inliers.reduce((total, inlier) => total + inlier.contrastLuma, 0);
+  return {
+    x,
+    y,
+    radiusPx,
+    support: inliers.length / edgeSet.rayCount,
+    contrastLuma: contrastSum / Math.max(1, inliers.length),
+  };
 }

@@ -1,7 +1,7 @@
 /** Fits a ball's outline: coarsely from a rough position, and to a fraction of a pixel. */
 
 import { findConsensusCircle, scoreCircle } from './circleConsensus';
-import { fitCircle } from './circleFit';
+import { fitCircle, measureLongestArcRad } from './circleFit';
 import { getOutlineShape, mapFitToImage } from './outlineShape';
 import { findRayEdges } from './rayEdges';
 
@@ -56,7 +56,8 @@ export function fitOutline(view, circle, reachPx) {
 /**
  * Fits the position and radius of the sharp outline that lies within a quarter radius of `circle`.
  *
- * @returns {import('./circleFit').CircleFit & {score: number}} `score` ranks fits of one ball.
+ * @returns {import('./circleFit').CircleFit & {score: number, arcRad: number}} `score` ranks fits
+ *   of one ball, and `arcRad` is the outline's longest arc.
  */
 export function measureOutline(view, circle) {
   'worklet';
@@ -74,7 +75,11 @@ export function measureOutline(view, circle) {
   );
   const start = findConsensusCircle(edgeSet, { x: 0, y: 0, radiusPx: circle.radiusPx });
   const fit = fitCircle(edgeSet, start, true, CLOSE_START_FACTOR);
-  return { ...mapFitToImage(circle, shape, fit), score: scoreCircle(edgeSet, fit) };
+  return {
+    ...mapFitToImage(circle, shape, fit),
+    score: scoreCircle(edgeSet, fit),
+    arcRad: measureLongestArcRad(edgeSet, fit),
+  };
 }
 
 /** Each edge votes for the point one radius behind it. Returns the densest cluster's mean. */

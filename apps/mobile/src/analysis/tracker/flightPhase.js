@@ -115,10 +115,12 @@ export function stepFlightPhase(tracker, image) {
   if (isCheckDue && outcome?.type !== 'measured' && checkReturn(tracker, image)) {
     return;
   }
+  const finishedTypes = isCheckDue ? ['returnCheck'] : [];
   if (!hasAllFrames) {
     captureFrame(tracker, image);
+    finishedTypes.push('frameCopy');
   }
-  runTasks(flight.analysis.tasks);
+  runTasks(flight.analysis.tasks, finishedTypes);
   if (flight.analysis.outcome !== null) {
     reportOutcome(tracker, flight.analysis.outcome);
   }

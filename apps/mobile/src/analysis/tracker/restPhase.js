@@ -1,6 +1,6 @@
 /** The phase in which a ball rests: announces it, and starts a flight when an armed ball leaves. */
 
-import { storeRestFrame } from '../flight/frameStore';
+import { growFlightPool, storeRestFrame } from '../flight/frameStore';
 import { getVisibleSegment } from '../geometry/targetLine';
 import { isBallResting, refineRestingBall } from '../rest/restingBall';
 import { isPutterStill } from '../stroke/strokeMonitor';
@@ -60,6 +60,20 @@ function replaceSpareBall(tracker, image) {
   }
 }
 
+/** Runs at most one of the steps that need not happen in any particular frame. */
+function runOptionalWork(tracker, image) {
+  'worklet';
+
+  if (refineRestingBall(tracker.rest, tracker.camera, image)) {
+    return;
+  }
+  if (!tracker.isArmed) {
+    growFlightPool(tracker.frameStore, image);
+  } else if (tracker.isLineFixed) {
+    replaceSpareBall(tracker, image);
+  }
+}
+
 /** Without `hasSpareTime`, only the work that every frame needs is done. */
 export function stepRestPhase(tracker, image, hasSpareTime) {
   'worklet';
@@ -74,8 +88,8 @@ export function stepRestPhase(tracker, image, hasSpareTime) {
     if (tracker.restAnnouncement === 'armed') {
       storeRestFrame(tracker.frameStore, image, rest.circle);
     }
-    if (hasSpareTime && !refineRestingBall(rest, tracker.camera, image) && tracker.isLineFixed) {
-      replaceSpareBall(tracker, image);
+    if (hasSpareTime) {
+      runOptionalWork(tracker, image);
     }
     return;
   }
