@@ -76,6 +76,24 @@ test('green play', async ({ page, t, saveScreenshot }) => {
   await saveScreenshot('green-play-end');
 });
 
+test('green play at the putt limit, with a failed save', async ({ page, t, saveScreenshot }) => {
+  await seedRecords(page, toRecords(playPutts(buildGame(), FIVE_MISSES.slice(1))));
+  await resumeRound(page, t);
+  await page.evaluate(() => {
+    const { keyValueStorage } = window.fakes;
+    const { setItem } = keyValueStorage;
+    keyValueStorage.setItem = (key, value) =>
+      value.includes('aimOffsetsDeg')
+        ? Promise.reject(new Error('The write of a round failed'))
+        : setItem(key, value);
+  });
+  await strikePutt(page, { speedMps: 0.8, startAngleDeg: 0 });
+  await expect(page.getByTestId('green-result')).toBeVisible();
+  await saveScreenshot('green-play-putt-limit');
+  await expect(page.getByText(t('green:play.saveError'))).toBeVisible();
+  await saveScreenshot('green-play-save-error');
+});
+
 test('green practice', async ({ page, t, saveScreenshot }) => {
   const game = buildGame({ mode: 'practice', slope: 'severe' });
   await seedRecords(page, toRecords(playPutts(game, PRACTICE_STROKES)));
