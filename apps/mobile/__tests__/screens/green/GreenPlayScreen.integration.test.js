@@ -126,12 +126,13 @@ describe('Green play', () => {
     expect(screen.getByTestId('green-aim')).toHaveTextContent('Aim at the hole');
   });
 
-  it('shows a failed save of the round, and saves it on retry', async () => {
+  it('shows and speaks a failed save of the round, and saves it on retry', async () => {
     const services = await resumeAtHole(2);
     const restoreWrites = failRoundWrites(services);
     await puttToResult(services, { speedMps: 2 });
     await pressButton('Next hole');
     expect(screen.getByText(/^Couldn't save the round/)).toBeOnTheScreen();
+    expect(listUtterances(services).pop()).toMatch(/^Couldn't save the round/);
 
     restoreWrites();
     await pressButton('Try again');

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { planIdealPutt } from '../../domain/green/strokes';
 import { formatSpokenLie, formatSpokenOutcome } from '../../i18n/greenText';
@@ -62,6 +62,12 @@ export default function useGreenPlay(loadedRound, isSheetOpen) {
     announceResult: () => speakText(formatSpokenOutcome(t, formatter, lastStroke, round)),
     onTimeout: continueRound,
   });
+
+  useEffect(() => {
+    if (hasSaveError && isAtAddress) {
+      speakText(t('play.saveError'));
+    }
+  }, [hasSaveError, isAtAddress, speakText, t]);
 
   return {
     round,
