@@ -1,9 +1,10 @@
 /** Builds both release bundles, compiles them with hermesc, and rejects development code in them. */
 
-const { execFileSync } = require('child_process');
+const { execFile } = require('child_process');
 const fs = require('fs');
 const os = require('os');
 const path = require('path');
+const { promisify } = require('util');
 
 const APP_DIRECTORY = path.resolve(__dirname, '..');
 const HERMESC_DIRECTORIES = { darwin: 'osx-bin', linux: 'linux64-bin', win32: 'win64-bin' };
@@ -16,8 +17,10 @@ const HERMESC_PATH = path.join(
 const FORBIDDEN_SOURCE_PATTERN =
   /^(dev|test|e2e|scripts|__tests__)\/|node_modules\/(react-native-web|react-dom)\//;
 
+const runCommand = promisify(execFile);
+
 function buildBundle(platform, bundlePath) {
-  execFileSync(
+  return runCommand(
     process.execPath,
     [
       require.resolve('react-native/cli.js'),
@@ -37,10 +40,10 @@ function buildBundle(platform, bundlePath) {
   );
 }
 
-function checkBundle(platform, outputDirectory) {
+async function checkBundle(platform, outputDirectory) {
   const bundlePath = path.join(outputDirectory, `${platform}.js`);
   const bytecodePath = path.join(outputDirectory, `${platform}.hbc`);
-  buildBundle(platform, bundlePath);
+  await buildBundle(platform, bundlePath);
 
   const { sources } = JSON.parse(fs.readFileSync(`${bundlePath}.map`, 'utf8'));
   const forbiddenSources = sources
@@ -50,14 +53,22 @@ function checkBundle(platform, outputDirectory) {
     throw new Error(`The ${platform} bundle contains: ${forbiddenSources.join(', ')}`);
   }
 
-  execFileSync(HERMESC_PATH, ['-w', '-O', '-emit-binary', '-out', bytecodePath, bundlePath]);
+  await runCommand(HERMESC_PATH, ['-w', '-O', '-emit-binary', '-out', bytecodePath, bundlePath]);
   const sizeMb = (fs.statSync(bytecodePath).size / 1e6).toFixed(1);
   console.log(`${platform}: ${sources.length} modules, ${sizeMb} MB of bytecode`);
 }
 
-const outputDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'holeward-bundles-'));
-try {
-  ['ios', 'android'].forEach(platform => checkBundle(platform, outputDirectory));
-} finally {
-  fs.rmSync(outputDirectory, { recursive: true });
+async function checkPlatform(platform) {
+  const outputDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'holeward-bundle-'));
+  try {
+    await checkBundle(platform, outputDirectory);
+  } catch (error) {
+    console.error(error.message);
+    process.exitCode = 1;
+  } finally {
+    fs.rmSync(outputDirectory, { recursive: true });
+  }
 }
+
+// The platforms run concurrently, because on two cores Metro uses only one.
+['ios', 'android'].forEach(checkPlatform);
