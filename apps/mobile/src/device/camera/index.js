@@ -1,4 +1,9 @@
-/** The camera service, on VisionCamera. */
+/**
+ * The camera service, on VisionCamera.
+ *
+ * Use the library only inside functions that capture calls, so that Metro's inline requires defer
+ * its evaluation. It lists the cameras once, and Android's list is still empty just after launch.
+ */
 
 import { Linking } from 'react-native';
 import { Camera } from 'react-native-vision-camera';
