@@ -23,12 +23,12 @@ const TONE_ICONS = {
   info: { name: 'information-circle', color: 'onOverlayMuted' },
 };
 
-const useStyles = createThemedStyles(({ colors, isDark, controlEdge }) => ({
+const useStyles = createThemedStyles(({ colors, controlEdge }) => ({
   position: { position: 'absolute', left: spacing.md, right: spacing.md },
   toast: {
     minHeight: sizes.row,
     paddingHorizontal: spacing.md,
-    borderWidth: isDark ? 1 : 0,
+    borderWidth: 1,
     borderColor: colors.borderStrong,
     borderRadius: radii.button,
     backgroundColor: colors.overlay,
