@@ -12,7 +12,7 @@
   @font-face {
     font-family: 'Segoe UI';
     font-weight: 100 900;
-    src: url(/@fontsource-variable/inter/files/inter-latin-opsz-normal.woff2);
+    src: url(/inter-ui/variable/InterVariable.woff2);
   }
   body {
     margin: 0;
