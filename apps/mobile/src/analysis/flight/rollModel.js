@@ -18,28 +18,33 @@ const MIN_SKID_MPS2 = 2;
 const SKID_SPREAD_MPS2 = 2;
 const ITERATION_COUNT = 3;
 
-/** Returns the distance lost by each of `timesMs`, per unit of skid deceleration. */
-function getLossFactors(roll, timesMs) {
+/**
+ * Returns, for each of `timesMs`, the derivatives of the distance by the launch speed and by the
+ * skid deceleration. The distance is the sum of each times its parameter.
+ */
+function getRollTerms(roll, timesMs) {
   'worklet';
 
   const { impactMs, launchSpeedMps, skidMps2 } = roll;
-  const skidS =
-    skidMps2 > 0
-      ? (SKID_SPEED_LOSS * launchSpeedMps) / Math.max(skidMps2, MIN_SKID_MPS2)
-      : Infinity;
+  const skidS = (SKID_SPEED_LOSS * launchSpeedMps) / Math.max(skidMps2, MIN_SKID_MPS2);
   return timesMs.map(timeMs => {
     const elapsedS = (timeMs - impactMs) / 1000;
-    const rollingS = Math.max(0, elapsedS - skidS);
-    return (elapsedS * elapsedS - (1 - ROLL_TO_SKID_DECELERATION) * rollingS * rollingS) / 2;
+    const rollingS = skidMps2 > 0 ? Math.max(0, elapsedS - skidS) : 0;
+    const savedS = (1 - ROLL_TO_SKID_DECELERATION) * rollingS;
+    // Both parameters also move the end of the skid, unless its duration is at the bound.
+    const couplingS = skidMps2 > MIN_SKID_MPS2 ? savedS : 0;
+    return {
+      bySpeed: elapsedS - SKID_SPEED_LOSS * couplingS,
+      bySkid: (savedS * rollingS - elapsedS * elapsedS) / 2 + skidS * couplingS,
+    };
   });
 }
 
 export function getRollDistancesM(roll, timesMs) {
   'worklet';
 
-  const { impactMs, launchSpeedMps, skidMps2 } = roll;
-  return getLossFactors(roll, timesMs).map(
-    (loss, index) => (launchSpeedMps * (timesMs[index] - impactMs)) / 1000 - skidMps2 * loss,
+  return getRollTerms(roll, timesMs).map(
+    terms => roll.launchSpeedMps * terms.bySpeed + roll.skidMps2 * terms.bySkid,
   );
 }
 
@@ -64,11 +69,11 @@ export function createTypicalRoll(impactMs, timestampMs, distanceM) {
   return roll;
 }
 
-/** One least-squares step for the offset, speed and deceleration, with the skid's duration fixed. */
+/** One Gauss-Newton step for the distance at `roll.impactMs`, the speed and the deceleration. */
 function refineRoll(roll, samples) {
   'worklet';
 
-  const lossFactors = getLossFactors(
+  const terms = getRollTerms(
     roll,
     samples.map(sample => sample.timestampMs),
   );
@@ -76,18 +81,17 @@ function refineRoll(roll, samples) {
   const matrix = [0, 0, 0, 0, 0, priorWeight];
   const vector = [0, 0, priorWeight * TYPICAL_SKID_MPS2];
   for (let index = 0; index < samples.length; index += 1) {
-    const { timestampMs, distanceM, weight } = samples[index];
-    const elapsedS = (timestampMs - roll.impactMs) / 1000;
-    const loss = -lossFactors[index];
+    const { distanceM, weight } = samples[index];
+    const { bySpeed, bySkid } = terms[index];
     matrix[0] += weight;
-    matrix[1] += weight * elapsedS;
-    matrix[2] += weight * loss;
-    matrix[3] += weight * elapsedS * elapsedS;
-    matrix[4] += weight * elapsedS * loss;
-    matrix[5] += weight * loss * loss;
+    matrix[1] += weight * bySpeed;
+    matrix[2] += weight * bySkid;
+    matrix[3] += weight * bySpeed * bySpeed;
+    matrix[4] += weight * bySpeed * bySkid;
+    matrix[5] += weight * bySkid * bySkid;
     vector[0] += weight * distanceM;
-    vector[1] += weight * distanceM * elapsedS;
-    vector[2] += weight * distanceM * loss;
+    vector[1] += weight * distanceM * bySpeed;
+    vector[2] += weight * distanceM * bySkid;
   }
   const solution = solveSymmetricSystem(matrix, vector);
   if (solution === null || !(solution[1] > 0)) {
