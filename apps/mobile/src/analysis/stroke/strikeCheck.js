@@ -18,19 +18,15 @@ const MIN_TAKEAWAY_RATE_FRACTION = 0.04;
 function hasTakeaway(entries, impactMs, minRate) {
   'worklet';
 
-  let nearestM = Infinity;
-  for (
-    let timeMs = impactMs - MAX_STROKE_MS;
-    timeMs <= impactMs - APPROACH_MS;
-    timeMs += WINDOW_MS
-  ) {
-    const { lumaPerMs, distanceM } = averageMotion(entries, timeMs, timeMs + WINDOW_MS);
-    if (lumaPerMs < minRate) {
-      nearestM = Infinity;
-    } else if (distanceM - nearestM >= MIN_TRAVEL_M) {
+  // Going back in time, this is the farthest position of the uninterrupted motion that follows.
+  let farthestM = -Infinity;
+  for (let ageMs = APPROACH_MS; ageMs <= MAX_STROKE_MS; ageMs += WINDOW_MS) {
+    const startMs = impactMs - ageMs;
+    const { lumaPerMs, distanceM } = averageMotion(entries, startMs, startMs + WINDOW_MS);
+    const isNearBall = distanceM > 0 && distanceM <= MAX_TAKEAWAY_DISTANCE_M;
+    farthestM = lumaPerMs < minRate ? -Infinity : Math.max(farthestM, distanceM);
+    if (isNearBall && farthestM - distanceM >= MIN_TRAVEL_M) {
       return true;
-    } else if (distanceM > 0 && distanceM <= MAX_TAKEAWAY_DISTANCE_M) {
-      nearestM = Math.min(nearestM, distanceM);
     }
   }
   return false;
