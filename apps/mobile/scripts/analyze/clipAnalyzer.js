@@ -55,7 +55,8 @@ export function createClipAnalyzer(setup) {
     finishClip() {
       if (frameCount !== timestampsMs.length) {
         throw new Error(
-          `the video has ${frameCount} frames of ${width}×${height}, but timestampsMs has ${timestampsMs.length}`,
+          `the video has ${frameCount} frames of ${width}×${height}, ` +
+            `but timestampsMs has ${timestampsMs.length}`,
         );
       }
       // The tracker computes a result over the frames that follow a putt, so the last one is held.

@@ -145,7 +145,7 @@ function startScan(search, tile, image) {
   });
 }
 
-/** Runs one frame's share. Returns the ball nearest to the reference in a finished tile, or null. */
+/** Runs one frame's share. Returns a finished tile's ball nearest to the reference, or null. */
 export function stepBallSearch(search, camera, image) {
   'worklet';
 

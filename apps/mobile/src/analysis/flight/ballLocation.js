@@ -1,8 +1,8 @@
 /**
  * Turns rough positions of the moving ball into observations.
  *
- * @typedef {{x: number, y: number, timestampMs: number, weight: number, isRough?: boolean}} Observation
- *   `isRough` when the fit moved so far that a second one would improve it.
+ * @typedef {{x: number, y: number, timestampMs: number, weight: number, isRough?: boolean}}
+ *   Observation `isRough` when the fit moved so far that a second one would improve it.
  * @typedef {{exposureMs: number, isStreak: boolean}} Blur
  */
 

@@ -1,6 +1,6 @@
 /**
  * The wedge of the image that a putt can cross, as columns of cells across the target line. A cell
- * is half as wide as the radius of a ball at its position, so a ball covers the same cells anywhere.
+ * is half as wide as the radius of a ball at its position, so a ball always covers as many cells.
  *
  * @typedef {object} Corridor
  * @property {{x: number, y: number, stepX: number, stepY: number, firstRow: number,
@@ -13,7 +13,7 @@ import { BALL_RADIUS_M, DEGREES_PER_RADIAN } from '../geometry/cameraModel';
 import { mapGroundToPixel, predictRadiusPx } from '../geometry/groundFrame';
 
 export const MAX_START_ANGLE_DEG = 20;
-export const CELLS_PER_RADIUS = 2;
+const CELLS_PER_RADIUS = 2;
 export const MAX_ROW = 22;
 export const SECTION_COLUMN_COUNT = 36;
 

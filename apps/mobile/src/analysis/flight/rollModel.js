@@ -105,7 +105,7 @@ function refineRoll(roll, samples) {
   };
 }
 
-/** @returns {Roll | null} The fit to `samples`, refined from `start`; null without forward motion. */
+/** @returns {Roll | null} The fit, refined from `start`; null without forward motion. */
 export function fitRoll(samples, start) {
   'worklet';
 

@@ -102,7 +102,7 @@ function measureLength(scene, path, match, maxBlurPx) {
   });
 }
 
-/** Returns the exposure time that the length of the matched blob implies; NaN when it has no end. */
+/** Returns the exposure time that the matched blob's length implies; NaN when it has no end. */
 export function measureExposureMs(scene, path, match, intervalMs) {
   'worklet';
 

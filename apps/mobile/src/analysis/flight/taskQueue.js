@@ -1,6 +1,6 @@
 /**
- * A queue of small tasks, of which each frame runs a few: one long call in the frame processor would
- * drop frames from the recording. A task may add further tasks.
+ * A queue of small tasks, of which each frame runs a few: one long call in the frame processor
+ * would drop frames from the recording. A task may add further tasks.
  */
 
 /** In thousandths of the time that Hermes takes to read one 720p frame, as is the budget. */

@@ -79,7 +79,7 @@ function isPrecise(scene, track) {
   );
 }
 
-/** Returns whether the track passes the resting position about when the ball was last seen there. */
+/** Returns whether the track passes the resting position about when the ball left it. */
 function startsAtRest(scene, track, timing) {
   'worklet';
 

@@ -21,13 +21,6 @@ export function getBallCenter(camera, ball) {
   return scaleVector(getPixelRay(camera, ball.x, ball.y), ball.rangeM);
 }
 
-/** Returns the height of the lens above the ground that `ball` rests on. */
-export function getCameraHeightM(camera, ball) {
-  'worklet';
-
-  return computeDot(getBallCenter(camera, ball), camera.gravity) + BALL_RADIUS_M;
-}
-
 /**
  * Returns the point (camera axes) where the ray through (`x`, `y`) meets the level plane `dropM`
  * below the lens, or null when the pixel is at or above the horizon.

@@ -19,7 +19,7 @@ import { addScaled, computeDot, scaleVector } from './vector';
 
 const BISECTION_COUNT = 12;
 
-/** Returns the ground frame of `ball` aimed along `line`, or null when either is above the horizon. */
+/** Returns the ground frame of `ball` aimed along `line`; null if a ball is above the horizon. */
 export function aimGroundFrame(camera, line, ball) {
   'worklet';
 

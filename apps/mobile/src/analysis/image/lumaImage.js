@@ -21,7 +21,7 @@ export function viewFrame(frame) {
 }
 
 /**
- * Copies the rows of `image` between `minY` and `maxY` with one `set`, which is a plain memory copy.
+ * Copies the rows of `image` between `minY` and `maxY` with one `set`, a plain memory copy.
  *
  * @param {LumaImage | null | undefined} recycled An earlier copy whose memory may be overwritten.
  * @returns {LumaImage}

@@ -5,6 +5,7 @@ import { fitCircle, measureLongestArcRad } from './circleFit';
 import { getOutlineShape, mapFitToImage } from './outlineShape';
 import { findRayEdges } from './rayEdges';
 
+// How far the circle fit widens its tolerance at first, by the quality of its start.
 const ROUGH_START_FACTOR = 3.5;
 const START_FACTOR_PER_REACH_PX = 1.7;
 const CLOSE_START_FACTOR = 1.2;
@@ -36,7 +37,7 @@ function findFineEdges(view, shape, rayCount, reachSteps, keepsSecond) {
 }
 
 /**
- * Fits the position of the outline that lies within about `reachPx` of `circle`, keeping its radius.
+ * Fits the position of the outline within about `reachPx` of `circle`, keeping its radius.
  *
  * @returns {import('./circleFit').CircleFit}
  */
@@ -46,11 +47,8 @@ export function fitOutline(view, circle, reachPx) {
   const shape = getOutlineShape(view.camera, circle);
   const edgeSet = findFineEdges(view, shape, FIT_RAY_COUNT, reachPx, false);
   const start = { x: 0, y: 0, radiusPx: circle.radiusPx };
-  return mapFitToImage(
-    circle,
-    shape,
-    fitCircle(edgeSet, start, false, START_FACTOR_PER_REACH_PX * reachPx),
-  );
+  const fit = fitCircle(edgeSet, start, false, START_FACTOR_PER_REACH_PX * reachPx);
+  return mapFitToImage(circle, shape, fit);
 }
 
 /**
@@ -132,7 +130,7 @@ export function searchOutline(view, circle, isRadiusFree) {
     isRadiusFree,
     ROUGH_START_FACTOR,
   );
-  // The votes assume the given radius, so a free radius needs a second opinion.
+  // The votes assume the given radius, so other radii are tried by consensus.
   const best = isRadiusFree
     ? fitCircle(edgeSet, findConsensusCircle(edgeSet, fit), true, CLOSE_START_FACTOR)
     : fit;

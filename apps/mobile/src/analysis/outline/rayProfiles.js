@@ -105,8 +105,8 @@ function sampleSlopes(image, rays, halfLength) {
 }
 
 /**
- * Returns the slopes along `rays`. With a background, a slope counts only as far as it shows in both
- * the image and its difference from the background. The ground's texture fails the first test
+ * Returns the slopes along `rays`. With a background, a slope counts only as far as it shows in
+ * both the image and its difference from the background. The ground's texture fails the first test
  * inside the ball and the second outside it.
  */
 export function measureRaySlopes(view, rays, halfLength) {

@@ -1,4 +1,4 @@
-/** Watches a resting ball: tells in each frame whether it is still there, and refines its outline. */
+/** Watches a resting ball: tells whether it is still there, and refines its outline. */
 
 import {
   CONCLUSIVE_SUPPORT,

@@ -1,4 +1,4 @@
-/** The phase after an armed ball disappears: it was struck, moved by other means, or only hidden. */
+/** The phase after an armed ball disappears: it was struck, moved otherwise, or only hidden. */
 
 import { addFlightImage, createFlightAnalysis, endFlightImages } from '../flight/flightAnalysis';
 import { clearFlightFrames, storeFlightFrame, storeRestFrame } from '../flight/frameStore';
