@@ -23,16 +23,33 @@ const useStyles = createThemedStyles(({ colors, controlEdge }) => ({
   scrim: { flex: 1, backgroundColor: 'rgba(5, 10, 20, 0.66)' },
   fill: { flex: 1 },
   background: {
+    ...StyleSheet.absoluteFillObject,
     ...controlEdge,
-    borderRadius: 0,
+    pointerEvents: 'none',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  handle: { width: 36, backgroundColor: colors.border },
+  handle: {
+    width: 36,
+    height: 4,
+    marginVertical: 10,
+    alignSelf: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.border,
+  },
   content: { paddingHorizontal: spacing.md, gap: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));
+
+// The library's own background and handle have English-only labels for screen readers.
+function SheetBackground() {
+  return <View style={useStyles().background} />;
+}
+
+function SheetHandle() {
+  return <View style={useStyles().handle} />;
+}
 
 function SheetPanel({ title, eyebrow = undefined, isDraggable = true, onClose, children }) {
   const styles = useStyles();
@@ -48,8 +65,8 @@ function SheetPanel({ title, eyebrow = undefined, isDraggable = true, onClose, c
           accessibilityRole={null}
           accessibilityLabel={null}
           animationConfigs={SHEET_TIMING}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handle}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
           enablePanDownToClose={isDraggable}
           enableContentPanningGesture={false}
           topInset={insets.top}
