@@ -7,6 +7,8 @@ const BASE_URL = `http://127.0.0.1:${METRO_PORT}`;
 
 const VIEWPORTS = { 390: { width: 390, height: 844 }, 360: { width: 360, height: 640 } };
 
+const FONT_SCALES = { defaultText: 1, largeText: 1.5 };
+
 // Every pair of values of width, theme, language and units occurs in at least one variant.
 const SCREENSHOT_VARIANTS = [
   [390, 'light', 'en', 'metric'],
@@ -15,7 +17,22 @@ const SCREENSHOT_VARIANTS = [
   [360, 'dark', 'en', 'imperial'],
   [390, 'highContrast', 'ko', 'imperial'],
   [360, 'highContrast', 'en', 'metric'],
+  [360, 'light', 'en', 'metric', 'largeText'],
 ];
+
+function createScreenshotProject(variant) {
+  const [width, theme, language, units, textSize = 'defaultText'] = variant;
+  return {
+    name: ['screenshots', ...variant].join('-'),
+    testDir: 'e2e/screenshots',
+    testMatch: '*.screens.js',
+    use: {
+      viewport: VIEWPORTS[width],
+      deviceScaleFactor: 1.5,
+      variant: { theme, language, units, fontScale: FONT_SCALES[textSize] },
+    },
+  };
+}
 
 module.exports = defineConfig({
   timeout: 120_000,
@@ -33,16 +50,7 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js' },
-    ...SCREENSHOT_VARIANTS.map(([width, theme, language, units]) => ({
-      name: `screenshots-${width}-${theme}-${language}-${units}`,
-      testDir: 'e2e/screenshots',
-      testMatch: '*.screens.js',
-      use: {
-        viewport: VIEWPORTS[width],
-        deviceScaleFactor: 1.5,
-        variant: { theme, language, units },
-      },
-    })),
+    ...SCREENSHOT_VARIANTS.map(createScreenshotProject),
   ],
   webServer: {
     command: `npx react-native start --host 127.0.0.1 --port ${METRO_PORT} --no-interactive`,

@@ -1,6 +1,7 @@
 /**
  * The browser preview's entry point: the same App as on a phone, with fakes for the hardware.
- * Query parameters: `api` (the server's URL), `language`, `region` and `units` (the phone's).
+ * Query parameters: `api` (the server's URL), and the phone's `language`, `region`, `units` and
+ * `fontScale`.
  */
 
 import './browser/fastRefresh';
@@ -12,6 +13,7 @@ import App from '../App';
 import transport from '../src/device/transport';
 import { captureElement, createAudioPlayer, speakUtterance } from './browser/browserOutputs';
 import createLocalStorageMap from './browser/createLocalStorageMap';
+import emulateFontScale from './browser/emulateFontScale';
 import ControlPanel from './controls/ControlPanel';
 import createFakeAudio from './fakes/createFakeAudio';
 import createFakeServices from './fakes/createFakeServices';
@@ -21,7 +23,12 @@ import * as storedRecords from './storedRecords';
 const HAS_NOTCH = window.innerHeight > 700;
 const INSETS = { top: HAS_NOTCH ? 47 : 24, right: 0, bottom: HAS_NOTCH ? 34 : 0, left: 0 };
 
-const { api, ...locale } = Object.fromEntries(new URLSearchParams(window.top.location.search));
+const query = new URLSearchParams(window.top.location.search);
+const { api, fontScale, ...locale } = Object.fromEntries(query);
+if (fontScale) {
+  emulateFontScale(Number(fontScale));
+}
+
 const outputStore = createStore(() => ({ utterance: null, share: null }));
 
 const services = {

@@ -3,6 +3,7 @@
 import path from 'path';
 import { test as base, expect } from '@playwright/test';
 import createI18n from '../../src/i18n/createI18n';
+import findControlProblems from './findControlProblems';
 
 const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const ANIMATION_DURATION_MS = 600;
@@ -43,12 +44,12 @@ export const test = base.extend({
   /** Translates a key such as `practice:title` into the variant's language. */
   t: ({ variant }, provideFixture) => provideFixture(createI18n(variant.language).t),
 
-  /** Opens a fresh install in the variant's theme, language and units. */
-  openApp: async ({ page, variant: { theme, ...locale } }, provideFixture) => {
+  /** Opens a fresh install in the variant's theme, language, units and text size. */
+  openApp: async ({ page, variant: { theme, ...phoneSettings } }, provideFixture) => {
     await page.addInitScript(initialTheme => {
       localStorage['storage:v1/settings'] ??= JSON.stringify({ theme: initialTheme });
     }, theme);
-    await provideFixture(query => openPreview(page, { ...locale, ...query }));
+    await provideFixture(query => openPreview(page, { ...phoneSettings, ...query }));
   },
 
   /** Opens the app and continues to Practice as a guest. */
@@ -59,13 +60,17 @@ export const test = base.extend({
       await expect(page.getByTestId('tab-Practice')).toBeVisible();
     }),
 
-  /** Writes screenshots/<variant>/<name>.png once entering animations have finished. */
+  /**
+   * Writes screenshots/<variant>/<name>.png once entering animations have finished, and checks the
+   * size and accessible name of every control.
+   */
   saveScreenshot: ({ page }, provideFixture, testInfo) =>
     provideFixture(async name => {
       const variantName = testInfo.project.name.replace('screenshots-', '');
       await page.evaluate(() => document.fonts.ready);
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, variantName, `${name}.png`) });
+      expect.soft(await findControlProblems(page), `Controls of ${name}`).toEqual([]);
     }),
 });
 
