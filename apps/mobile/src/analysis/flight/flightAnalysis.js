@@ -12,8 +12,9 @@ import { addTask } from './taskQueue';
 import { createHypothesis, selectDistinctHypotheses } from './trackHypotheses';
 import { planLocation, planRefinement } from './trackRefinement';
 
-const MIN_SCANNED_FRAME_COUNT = 7;
-const ANCHOR_FRAME_INDEXES = [1, 2, 4, 8];
+const MIN_SCANNED_FRAME_COUNT = 6;
+// The frames whose blobs start a hypothesis, besides the last. A fast ball shows only in the first.
+const ANCHOR_FRAME_INDEXES = [2, 3, 8];
 const MAX_CANDIDATE_COUNT = 3;
 const MIN_RIVAL_SCORE_RATIO = 0.35;
 const MIN_RIVAL_SPEED_RATIO = 1.2;

@@ -10,12 +10,13 @@ const TASK_COSTS = {
   plan: 2,
   scene: 30,
   blobs: 30,
-  hypothesis: 6,
+  hypothesis: 7,
   exposure: 16,
   streak: 9,
   outlineSearch: 43,
   outlineFit: 20,
   track: 27,
+  result: 36,
 };
 const FRAME_BUDGET = 70;
 

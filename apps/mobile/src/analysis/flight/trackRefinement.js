@@ -95,7 +95,7 @@ function planGapFilling(analysis, blur, track) {
         observations.push(locatePredictedBall(scene, track.path, match, blur)),
       ),
     );
-  addTask(tasks, 'track', () =>
+  addTask(tasks, 'result', () =>
     finishAnalysis(analysis, fitObservations(scene, blur, observations, track.roll)),
   );
 }

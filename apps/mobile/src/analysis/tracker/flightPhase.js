@@ -44,6 +44,7 @@ export function startFlight(tracker, groundFrame, image) {
   };
   clearFlightFrames(tracker.frameStore);
   captureFrame(tracker, image);
+  runTasks(tracker.flight.analysis.tasks, ['returnCheck', 'frameCopy']);
 }
 
 /** Ends the flight, and returns true, when the ball is still in its position. */
