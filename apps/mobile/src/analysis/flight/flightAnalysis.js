@@ -79,28 +79,6 @@ function planSelection(analysis, hypotheses) {
   });
 }
 
-/**
- * Run `analysis.tasks` with `runTasks` until `analysis.outcome` is a result of `evaluateTrack` or
- * `{type: 'trackLost'}`. `history` holds the last frames before the ball was missed.
- */
-export function createFlightAnalysis(groundFrame, ball, background, history) {
-  'worklet';
-
-  const analysis = {
-    tasks: [],
-    scene: null,
-    history,
-    frames: [],
-    timing: null,
-    hasAllFrames: false,
-    outcome: null,
-  };
-  addTask(analysis.tasks, 'scene', () => {
-    analysis.scene = createPuttScene(groundFrame, ball, background);
-  });
-  return analysis;
-}
-
 function planHypotheses(analysis, frames) {
   'worklet';
 
@@ -118,6 +96,51 @@ function planHypotheses(analysis, frames) {
   addTask(tasks, 'hypothesis', () => planSelection(analysis, hypotheses));
 }
 
+function planScan(analysis, frame) {
+  'worklet';
+
+  frame.isScanned = true;
+  addTask(analysis.tasks, 'blobs', () => {
+    frame.blobs = findMovingBlobs(analysis.scene, frame.image);
+  });
+}
+
+/** A doubtful track gets a second attempt, from all frames instead of the first ones. */
+function handleOutcome(analysis, outcome) {
+  'worklet';
+
+  const skippedFrames = analysis.frames.filter(frame => !frame.isScanned);
+  if (skippedFrames.length > 0 && ['trackLost', 'implausibleTrack'].includes(outcome.type)) {
+    skippedFrames.forEach(frame => planScan(analysis, frame));
+    addTask(analysis.tasks, 'plan', () => planHypotheses(analysis, analysis.frames));
+  } else {
+    analysis.outcome = outcome;
+  }
+}
+
+/**
+ * Run `analysis.tasks` with `runTasks` until `analysis.outcome` is a result of `evaluateTrack` or
+ * `{type: 'trackLost'}`. `history` holds the last frames before the ball was missed.
+ */
+export function createFlightAnalysis(groundFrame, ball, background, history) {
+  'worklet';
+
+  const analysis = {
+    tasks: [],
+    scene: null,
+    history,
+    frames: [],
+    timing: null,
+    hasAllFrames: false,
+    outcome: null,
+  };
+  analysis.onOutcome = outcome => handleOutcome(analysis, outcome);
+  addTask(analysis.tasks, 'scene', () => {
+    analysis.scene = createPuttScene(groundFrame, ball, background);
+  });
+  return analysis;
+}
+
 /**
  * Adds a stored frame, which must stay unchanged until the analysis ends. The first frames identify
  * the ball; at a low frame rate that work then runs while the last ones arrive.
@@ -128,14 +151,12 @@ export function addFlightImage(analysis, image, flightTimesMs) {
   'worklet';
 
   const { tasks, frames, history } = analysis;
-  const frame = { image, blobs: [] };
+  const frame = { image, blobs: [], isScanned: false };
   frames.push(frame);
   if (analysis.timing !== null) {
     return;
   }
-  addTask(tasks, 'blobs', () => {
-    frame.blobs = findMovingBlobs(analysis.scene, image);
-  });
+  planScan(analysis, frame);
   const departureMs = flightTimesMs[0];
   if (
     frames.length >= MIN_SCANNED_FRAME_COUNT &&

@@ -61,7 +61,8 @@ function estimateNoisePx(residualsPx, minNoisePx) {
   'worklet';
 
   const medianPx = computeQuantile(residualsPx.map(Math.abs), 0.5);
-  return Math.max(minNoisePx, SIGMA_PER_MEDIAN * medianPx);
+  const rootMeanSquarePx = Math.hypot(...residualsPx) / Math.sqrt(residualsPx.length - 1);
+  return Math.max(minNoisePx, Math.min(rootMeanSquarePx, SIGMA_PER_MEDIAN * medianPx));
 }
 
 /** One round of iteratively reweighted least squares. */

@@ -1,6 +1,6 @@
 /**
  * The second half of a flight analysis: locates the ball of the chosen candidate in every frame,
- * fits the track and sets `analysis.outcome`.
+ * fits the track and calls `analysis.onOutcome`.
  *
  * @typedef {object} Candidate
  * @property {import('./trackHypotheses').Hypothesis} hypothesis
@@ -72,8 +72,9 @@ function isObserved(observations, match) {
 function finishAnalysis(analysis, track) {
   'worklet';
 
-  analysis.outcome =
-    track === null ? { type: 'trackLost' } : evaluateTrack(analysis.scene, track, analysis.timing);
+  analysis.onOutcome(
+    track === null ? { type: 'trackLost' } : evaluateTrack(analysis.scene, track, analysis.timing),
+  );
 }
 
 /** Looks again, at the fitted position, in the frames that gave no good observation. */

@@ -70,8 +70,9 @@ function isPrecise(scene, track) {
   if (end === null || shiftedEnd === null) {
     return false;
   }
-  const [firstM, lastM] = getPathDistancesM(path, [first, last]);
-  const angleErrorDeg = DEGREES_PER_RADIAN * Math.abs((shiftedEnd[1] - end[1]) / (lastM - firstM));
+  // The path's fit includes the resting position, so its span starts there.
+  const [spanM] = getPathDistancesM(path, [last]);
+  const angleErrorDeg = DEGREES_PER_RADIAN * Math.abs((shiftedEnd[1] - end[1]) / spanM);
   return (
     speedErrorPerPx * measureJitterPx(inliers) <= MAX_JITTER_SPEED_ERROR &&
     speedErrorPerPx * track.alongNoisePx <= MAX_MODEL_SPEED_ERROR &&
