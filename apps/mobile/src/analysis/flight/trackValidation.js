@@ -5,14 +5,13 @@ import { mapPixelToGround } from '../geometry/groundFrame';
 import { computeMean, computeQuantile } from '../math/statistics';
 import { getPathCircles, getPathDistancesM } from './ballPath';
 import { MAX_START_ANGLE_DEG } from './corridor';
+import { hasSuddenStart, isPushed } from './launchShape';
 import { estimateTravelM, getRollDistancesM } from './rollModel';
 import { MIN_TRACK_FRAME_COUNT } from './trackHypotheses';
 
 const SPEED_FRAME_COUNT = 10;
 const MIN_TRAVEL_M = 0.05;
 const MAX_SPEED_MPS = 8;
-// A ball that gains this share of its speed is being pushed or carried.
-const MAX_SPEED_GAIN = 0.25;
 // The resting radius scales the speed, and a shorter arc does not determine it.
 const MIN_REST_SUPPORT = 0.47;
 const MIN_SEEN_FRACTION = 0.5;
@@ -95,14 +94,6 @@ function startsAtRest(scene, track, timing) {
   );
 }
 
-function isPushed(track) {
-  'worklet';
-
-  const { roll, inliers } = track;
-  const durationS = (inliers[inliers.length - 1].timestampMs - roll.impactMs) / 1000;
-  return -roll.skidMps2 * durationS > MAX_SPEED_GAIN * roll.launchSpeedMps;
-}
-
 /** Bounds the roll's start by what the frames show: the ball at rest, and then moving. */
 function findImpactMs({ path, roll, inliers }, timing) {
   'worklet';
@@ -147,7 +138,8 @@ function measureSpeedMps(track, frameTimesMs) {
  *   storedTimesMs: number[]}} timing The last frame with the ball at rest, the first without it,
  *   the frame interval, the times of all frames around impact, and of those stored after it.
  * @returns {{type: 'measured', impactMs: number, speedMps: number, startAngleDeg: number,
- *   ballPath: object[]} | {type: 'notStruck' | 'shortTravel' | 'implausibleTrack'}}
+ *   ballPath: object[], isSudden: boolean}
+ *   | {type: 'notStruck' | 'shortTravel' | 'implausibleTrack'}}
  */
 export function evaluateTrack(scene, fittedTrack, timing) {
   'worklet';
@@ -180,5 +172,6 @@ export function evaluateTrack(scene, fittedTrack, timing) {
     speedMps,
     startAngleDeg: path.angleDeg,
     ballPath,
+    isSudden: hasSuddenStart(track),
   };
 }

@@ -96,7 +96,10 @@ function reportOutcome(tracker, outcome) {
   }
   const isStruck =
     outcome.type !== 'notStruck' && hasForwardStroke(tracker.strokeMonitor, impactMs);
-  if (isMeasured && (isStruck || outcome.speedMps >= MIN_UNAMBIGUOUS_SPEED_MPS)) {
+  if (
+    isMeasured &&
+    (isStruck || (outcome.isSudden && outcome.speedMps >= MIN_UNAMBIGUOUS_SPEED_MPS))
+  ) {
     reportMeasurement(tracker, outcome);
   } else if (isStruck) {
     failPutt(tracker, outcome.type, impactMs);
