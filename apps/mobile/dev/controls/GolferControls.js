@@ -1,6 +1,7 @@
 /** Operates the golfer in front of the fake camera. */
 
 import PropTypes from 'prop-types';
+import { useStore } from 'zustand';
 import ActionButtons from './ActionButtons';
 
 const STROKE_FIELDS = [
@@ -14,7 +15,24 @@ const STROKE_FIELDS = [
   },
 ];
 
+const STATUS_MESSAGES = {
+  idle: 'Start a session, tap the ball and the hole, press Start putting, then strike.',
+  cameraOff: 'Not struck: the camera is off. Start or resume a session first.',
+  setup: 'Not struck: finish Setup first. Tap the ball and the hole, then start or confirm.',
+  disarmed: 'Not struck: the app is waiting for you to close a sheet or answer a message.',
+  waiting: 'Waiting for the app to be ready…',
+  striking: 'Striking…',
+  puttMeasured: 'Measured. Strike again, or use Show ball to see the app re-arm by itself.',
+  puttFailed: 'The app saw the stroke, but could not measure a ball.',
+  unmeasured: 'Not measured: the app had not found the ball, or was interrupted.',
+  rehearsal:
+    'Taken as a rehearsal. With no ball, only the first stroke after Start putting or Next putt counts.',
+  ballHidden: 'The ball is out of view until you use Show ball. A stroke now has no ball.',
+};
+
 function GolferControls({ controls }) {
+  const { status } = useStore(controls.statusStore);
+
   const strikePutt = event => {
     event.preventDefault();
     const { speedMps, startAngleDeg } = event.target.elements;
@@ -28,7 +46,7 @@ function GolferControls({ controls }) {
     <form onSubmit={strikePutt}>
       <fieldset>
         <legend>Golfer</legend>
-        <p>Start a session, tap the ball and the hole, press Start putting, then strike.</p>
+        <p role="status">{STATUS_MESSAGES[status]}</p>
         {STROKE_FIELDS.map(({ label, ...inputProps }) => (
           <label key={label} htmlFor={inputProps.name}>
             {label}
@@ -51,7 +69,7 @@ function GolferControls({ controls }) {
 }
 
 GolferControls.propTypes = {
-  controls: PropTypes.objectOf(PropTypes.func).isRequired,
+  controls: PropTypes.object.isRequired,
 };
 
 export default GolferControls;

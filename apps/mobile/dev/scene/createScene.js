@@ -101,9 +101,6 @@ export default function createScene(options) {
     setFrameRate(fps) {
       settings = { ...settings, fps };
     },
-    setStimp(stimpFt) {
-      settings = { ...settings, stimpFt };
-    },
     setExposureGain: exposureGain => updateImageSettings({ exposureGain }),
     setMirrored: isMirrored => updateImageSettings({ isMirrored }),
     setPose: changes => updateImageSettings({ pose: { ...settings.pose, ...changes } }),

@@ -21,13 +21,13 @@ export default function createFakeCamera({ fps = 240, timeScale = 1 } = {}) {
     settingsOpenCount: 0,
     shouldFailRecording: false,
     timeScale,
-    isArmed: false,
     view: null,
     onError: null,
   }));
   const { getState, setState } = store;
   const scene = createScene({ fps, rotationDeg: GEOMETRY.rotationDeg });
   const frameLoop = createFrameLoop(scene, () => getState().timeScale);
+  const golfer = createGolfer(scene, frameLoop);
 
   /** Jest has no layout, so a Jest test passes the view's `{width, height}` as `bounds`. */
   function toPagePoint(point, bounds = getState().view.getBoundingClientRect()) {
@@ -37,7 +37,7 @@ export default function createFakeCamera({ fps = 240, timeScale = 1 } = {}) {
   }
 
   return {
-    CameraView: createFakeCameraView(scene, frameLoop, store),
+    CameraView: createFakeCameraView({ scene, frameLoop, golfer, store }),
     hasCamera: () => getState().isCameraAvailable,
     hasPermission: () => getState().permission === 'granted',
     async requestPermission() {
@@ -49,7 +49,7 @@ export default function createFakeCamera({ fps = 240, timeScale = 1 } = {}) {
     openSettings: async () => setState({ settingsOpenCount: getState().settingsOpenCount + 1 }),
 
     controls: {
-      ...createGolfer(scene, frameLoop, () => getState().isArmed),
+      ...golfer.controls,
       getBallViewPoint: bounds => toPagePoint(scene.getBallPoint(), bounds),
       getTargetViewPoint: bounds => toPagePoint(scene.getTargetPoint(), bounds),
       getSettingsOpenCount: () => getState().settingsOpenCount,
@@ -63,7 +63,6 @@ export default function createFakeCamera({ fps = 240, timeScale = 1 } = {}) {
       setFrameRate: scene.setFrameRate,
       /** Multiplies the scene's light; 1 is daylight. */
       setLight: scene.setExposureGain,
-      setStimp: scene.setStimp,
       setTimeScale: scale => setState({ timeScale: scale }),
       failNextRecording: () => setState({ shouldFailRecording: true }),
       failCamera: () =>

@@ -15,8 +15,6 @@ export const GEOMETRY = {
   isClipMirrored: false,
 };
 
-const DISARMING_TYPES = ['disarm', 'reset', 'impact', 'ballLost', 'phoneMoved'];
-
 function createRecorder(scene, store) {
   let startTimestampMs = null;
   return {
@@ -42,37 +40,39 @@ function createRecorder(scene, store) {
 }
 
 /** As on a phone, a command takes effect at the next frame, and `setCamera` is sent repeatedly. */
-function createAnalysis(scene, store, { createTracker, applyCommand, processFrame }) {
+function createAnalysis(scene, golfer, { createTracker, applyCommand, processFrame }) {
   const tracker = createTracker();
   const commands = [];
   let sentSettings = null;
   return {
     sendCommand(command) {
       commands.push(command);
+      golfer.handleCommand(command);
     },
     analyzeFrame(frame) {
       if (sentSettings !== scene.getSettings()) {
         sentSettings = scene.getSettings();
         commands.unshift({ type: 'setCamera', ...scene.getCamera() });
       }
-      const dueCommands = commands.splice(0);
-      dueCommands.forEach(command => applyCommand(tracker, command));
+      commands.splice(0).forEach(command => applyCommand(tracker, command));
       const events = processFrame(tracker, frame) ?? [];
-      [...dueCommands, ...events].forEach(({ type }) => {
-        if (type === 'status') {
-          sentSettings = null;
-        } else if (type === 'armed' || DISARMING_TYPES.includes(type)) {
-          store.setState({ isArmed: type === 'armed' });
-        }
-      });
+      events.forEach(golfer.handleEvent);
+      if (events.some(({ type }) => type === 'status')) {
+        sentSettings = null;
+      }
       return JSON.parse(JSON.stringify(events));
     },
   };
 }
 
-export default function createFakeCameraView(scene, frameLoop, store) {
+export default function createFakeCameraView({ scene, frameLoop, golfer, store }) {
   function registerView(view) {
     store.setState({ view });
+  }
+
+  function releaseView() {
+    store.setState({ onError: null });
+    golfer.handleCommand({ type: 'reset' });
   }
 
   function FakeCameraView({
@@ -85,7 +85,7 @@ export default function createFakeCameraView(scene, frameLoop, store) {
     onError,
     ref = null,
   }) {
-    const [analysis] = useState(() => createAnalysis(scene, store, frameAnalyzer));
+    const [analysis] = useState(() => createAnalysis(scene, golfer, frameAnalyzer));
     const [recorder] = useState(() => createRecorder(scene, store));
     const { settings, positions } = useStore(frameLoop.pictureStore);
     const handlers = useRef(null);
@@ -116,7 +116,7 @@ export default function createFakeCameraView(scene, frameLoop, store) {
       });
     }, [analysis, isActive, position]);
 
-    useEffect(() => () => store.setState({ isArmed: false, onError: null }), []);
+    useEffect(() => releaseView, []);
 
     return (
       <View ref={registerView} style={style} testID="camera-view">

@@ -73,6 +73,7 @@ export default function createFrameLoop(scene, getTimeScale) {
 
   return {
     pictureStore,
+    hasFrameListener: () => frameListeners.size > 0,
     /** `listener(frame)` returns true to end the tick at that frame. */
     addFrameListener(listener) {
       frameListeners.add(listener);
@@ -85,6 +86,10 @@ export default function createFrameLoop(scene, getTimeScale) {
     /** Plays `durationMs` of the scene at the time scale. Waits must not overlap. */
     playFor: durationMs => startWait(durationMs, { isScaled: true }),
     /** Plays the scene in real time until `isDone()` or the timeout. */
-    waitUntil: (isDone, timeoutMs) => startWait(timeoutMs, { isDone }),
+    async waitUntil(isDone, timeoutMs) {
+      if (!isDone()) {
+        await startWait(timeoutMs, { isDone });
+      }
+    },
   };
 }

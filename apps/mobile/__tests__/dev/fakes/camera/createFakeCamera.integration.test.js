@@ -36,7 +36,7 @@ async function armCamera(position, fps) {
 
   const getEvents = typePrefix =>
     callbacks.onEvent.mock.calls.flat().filter(({ type }) => type.startsWith(typePrefix));
-  return { controls, getEvents };
+  return { controls, sendCommand, getEvents };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -65,6 +65,18 @@ describe('the fake camera with the real analysis', () => {
       { speedMps: expect.closeTo(2, 1), startAngleDeg: expect.closeTo(1.4, 0) },
       { speedMps: expect.closeTo(1.2, 1), startAngleDeg: expect.closeTo(-3, 0) },
     ]);
+  });
+
+  it('places the next ball only at the next tracker command', async () => {
+    const { controls, sendCommand, getEvents } = await armCamera('back', 60);
+    controls.strikePutt();
+    await advanceTime(3000);
+    expect(getEvents('armed')).toHaveLength(1);
+
+    sendCommand({ type: 'arm' });
+    await advanceTime(2000);
+
+    expect(getEvents('armed')).toHaveLength(2);
   });
 
   it('yields a failed putt for a stroke after hideBall', async () => {

@@ -30,22 +30,34 @@ const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durati
 beforeEach(() => jest.useFakeTimers());
 
 describe('createFakeCamera', () => {
-  it('strikes only once the tracker is armed', async () => {
+  it('strikes only once a disarmed tracker is armed again', async () => {
     const { camera, controls } = renderCamera();
     const onStruck = jest.fn();
+    camera.sendCommand({ type: 'arm' });
+    camera.sendCommand({ type: 'disarm' });
 
     controls.strikePutt().then(onStruck);
-    await advanceTime(2000);
+    await advanceTime(15_000);
     expect(onStruck).not.toHaveBeenCalled();
 
     camera.sendCommand({ type: 'arm' });
     await advanceTime(1000);
-    expect(onStruck).toHaveBeenCalled();
+    expect(onStruck).toHaveBeenCalledWith(
+      expect.objectContaining({ distanceM: expect.any(Number) }),
+    );
+  });
+
+  it('refuses a stroke in Setup, and reports the reason', async () => {
+    const { controls } = renderCamera();
+
+    expect(await controls.strikePutt()).toBeNull();
+    expect(controls.statusStore.getState()).toEqual({ status: 'setup' });
   });
 
   it('finishes a stroke after the view has unmounted', async () => {
-    const { controls, unmount } = renderCamera();
-    const outcome = controls.strikePutt({ armTimeoutMs: 0 });
+    const { camera, controls, unmount } = renderCamera();
+    camera.sendCommand({ type: 'arm' });
+    const outcome = controls.strikePutt();
     await advanceTime(100);
 
     unmount();
