@@ -16,6 +16,7 @@
  * @property {import('./rollOut').RollOut} rollOut
  */
 
+import clamp from '../clamp';
 import { toRadians } from '../puttMetrics';
 import { roundToTenth } from './createRound';
 import { findIdealPutt } from './idealPutt';
@@ -71,6 +72,11 @@ export function listStrokes(round, hole, putts) {
   return strokes;
 }
 
+/** @returns {Stroke[]} The strokes of every hole, in the order of play. */
+export function listRoundStrokes(round, putts) {
+  return round.holes.flatMap(hole => listStrokes(round, hole, putts));
+}
+
 /** Returns the aim, speed and roll-out of the ideal putt from `lie`. */
 export function planIdealPutt(lie) {
   const { aimOffsetDeg, speedMps } = findIdealPutt(lie.position, lie.surface);
@@ -80,7 +86,7 @@ export function planIdealPutt(lie) {
 
 /** Returns the player's own aim for `lie`, as the `greenAim` setting stores it. */
 export function createCustomAim(lie, offsetDeg) {
-  const clampedDeg = Math.max(-MAX_AIM_OFFSET_DEG, Math.min(MAX_AIM_OFFSET_DEG, offsetDeg));
+  const clampedDeg = clamp(offsetDeg, -MAX_AIM_OFFSET_DEG, MAX_AIM_OFFSET_DEG);
   return { lieKey: lie.key, offsetDeg: roundToTenth(clampedDeg) };
 }
 
