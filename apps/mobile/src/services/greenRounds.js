@@ -1,5 +1,6 @@
 /** Starts, loads, saves and ends rounds of the virtual green, together with their sessions. */
 
+import clampSessionEnd from '../domain/clampSessionEnd';
 import { createRound } from '../domain/green/createRound';
 import { applyNewPutts, hasPutts } from '../domain/green/roundRules';
 import { MAX_SEED } from '../domain/green/seededRandom';
@@ -22,8 +23,7 @@ export async function loadRound(records, storedRound, customAim) {
 async function endSession(records, sessionId) {
   const session = await records.getSession(sessionId);
   if (session && !session.endedAt) {
-    // The server refuses an end before the start, which a clock set back would produce.
-    const endedAt = new Date(Math.max(Date.now(), Date.parse(session.startedAt))).toISOString();
+    const endedAt = clampSessionEnd(session, new Date().toISOString());
     await records.updateSession(sessionId, { endedAt });
   }
 }

@@ -1,21 +1,26 @@
 /** Ends camera sessions, including those that a killed app left open. */
 
+import clampSessionEnd from '../../domain/clampSessionEnd';
 import evaluateDrill from '../../domain/drills/evaluateDrill';
 
 /**
- * Ends the session at its last putt and scores its drill, unless `changes` overrides either.
- * @returns {Promise<object | null>} null when the session had no putts and was discarded.
+ * Ends the session at `changes.endedAt`, or else at its last putt, and scores its drill.
+ * @returns {Promise<object | null>} null when the session was never stored, or had no putts and
+ *   was discarded.
  */
 export async function closeSession(records, sessionId, changes = {}) {
+  const session = await records.getSession(sessionId);
+  if (!session) {
+    return null;
+  }
   const putts = await records.listPutts(sessionId);
   if (putts.length === 0) {
     await records.deleteSession(sessionId);
     return null;
   }
-  const endedAt = putts[putts.length - 1].createdAt;
-  const drillType = (await records.getSession(sessionId))?.drillType;
-  const drillScore = drillType ? evaluateDrill(drillType, putts).score : null;
-  return records.updateSession(sessionId, { endedAt, drillScore, ...changes });
+  const endedAt = clampSessionEnd(session, changes.endedAt ?? putts[putts.length - 1].createdAt);
+  const drillScore = session.drillType ? evaluateDrill(session.drillType, putts).score : null;
+  return records.updateSession(sessionId, { ...changes, endedAt, drillScore });
 }
 
 // A virtual-green session stays open with its round, which can be resumed on any day.
