@@ -7,6 +7,7 @@ const WAV_BYTE_RATE_OFFSET = 28;
 export default function createFakeAudio(createPlayer = () => null) {
   let playback = null;
   let isFailing = false;
+  let playOnceCount = 0;
 
   async function loadSound(wav) {
     if (isFailing) {
@@ -22,6 +23,10 @@ export default function createFakeAudio(createPlayer = () => null) {
         state.startTimeMs = performance.now();
         playback = state;
         player?.playLoop();
+      },
+      playOnce() {
+        playOnceCount += 1;
+        player?.playOnce();
       },
       setVolume(volume) {
         state.volume = volume;
@@ -39,6 +44,7 @@ export default function createFakeAudio(createPlayer = () => null) {
     loadSound,
     controls: {
       getPlayback: () => playback,
+      getPlayOnceCount: () => playOnceCount,
       setFailing(isNowFailing) {
         isFailing = isNowFailing;
       },

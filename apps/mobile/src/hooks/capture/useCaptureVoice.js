@@ -4,6 +4,7 @@ import { listVoiceCues } from '../../domain/capture/captureSelectors';
 import { formatSpokenResult } from '../../i18n/speechText';
 import useFormatter from '../useFormatter';
 import useStableCallback from '../useStableCallback';
+import useReadyChime from './useReadyChime';
 import useSpeech from './useSpeech';
 
 /** Speaks the transitions of `machine` that the golfer has to know about. */
@@ -11,6 +12,7 @@ export default function useCaptureVoice(machine, { putts, getResultSpeech, ready
   const { t } = useTranslation('voice');
   const formatter = useFormatter();
   const { speakText, isSpeaking } = useSpeech();
+  const playReadyChime = useReadyChime();
   const previousRef = useRef(machine);
 
   function getCueText(cue) {
@@ -27,6 +29,9 @@ export default function useCaptureVoice(machine, { putts, getResultSpeech, ready
     if (text) {
       speakText(text);
     }
+    if (cue === 'ready') {
+      playReadyChime();
+    }
   });
 
   useEffect(() => {
@@ -34,5 +39,5 @@ export default function useCaptureVoice(machine, { putts, getResultSpeech, ready
     previousRef.current = machine;
   }, [machine, speakCue]);
 
-  return { speakText, isSpeaking };
+  return { isSpeaking };
 }
