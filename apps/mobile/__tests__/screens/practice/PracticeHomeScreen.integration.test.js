@@ -1,6 +1,7 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { readRecords } from '../../../dev/storedRecords';
 import { loadSettingChoices } from '../../../src/services/settingsStorage';
+import { renderProfile } from '../../../test/accountScreens';
 import { buildPutt, buildSession } from '../../../test/builders';
 import { armCapture, openPractice, pressButton, strikePutt } from '../../../test/captureDriver';
 
@@ -62,6 +63,26 @@ describe('a session left open', () => {
     });
 
     expect(await readSessions(services)).toMatchObject([{ endedAt: null }]);
+  });
+});
+
+describe('without a connection', () => {
+  const disconnectNetwork = ({ network }) =>
+    act(async () => network.controls.setConnectionType('none'));
+
+  it('tells a signed-in user that putts upload later', async () => {
+    const { services } = await renderProfile({ puttFields: [] });
+    await fireEventAsync.press(screen.getByTestId('tab-Practice'));
+
+    await disconnectNetwork(services);
+
+    expect(screen.getByText(/^You're offline/)).toBeOnTheScreen();
+  });
+
+  it('promises a guest no upload', async () => {
+    await disconnectNetwork(await openPractice());
+
+    expect(screen.queryByText(/^You're offline/)).toBeNull();
   });
 });
 

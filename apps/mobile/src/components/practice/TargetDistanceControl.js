@@ -23,7 +23,7 @@ const INCOMPLETE_TEXT_PATTERN = /^\s*[01]?[.,]?\s*$/;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  value: { flex: 1 },
+  value: { flex: 1, gap: 2 },
 });
 
 function TargetDistanceControl({ distanceM, onChange }) {

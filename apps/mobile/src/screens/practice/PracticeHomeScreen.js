@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import DrillsSection from '../../components/drills/DrillsSection';
 import GettingStartedCard from '../../components/practice/GettingStartedCard';
+import OfflineNotice from '../../components/practice/OfflineNotice';
 import OpenSessionCard from '../../components/practice/OpenSessionCard';
 import StimpControl from '../../components/practice/StimpControl';
 import TargetDistanceCard from '../../components/practice/TargetDistanceCard';
@@ -15,6 +16,7 @@ import LoadErrorState from '../../design-system/components/LoadErrorState';
 import Screen from '../../design-system/components/Screen';
 import SkeletonLoader from '../../design-system/components/SkeletonLoader';
 import TitleHeader from '../../design-system/components/TitleHeader';
+import useAccount from '../../hooks/useAccount';
 import usePracticeHome from '../../hooks/usePracticeHome';
 import useSettings from '../../hooks/useSettings';
 
@@ -23,6 +25,7 @@ const SKELETON_HEIGHTS = [240];
 export default function PracticeHomeScreen() {
   const { t } = useTranslation('practice');
   const navigation = useNavigation();
+  const isSignedIn = useAccount(account => account.user !== null);
   const targetDistanceM = useSettings(settings => settings.targetDistanceM);
   const updateSettings = useSettings(settings => settings.updateSettings);
   const { data, status, reload, endSession } = usePracticeHome();
@@ -55,6 +58,7 @@ export default function PracticeHomeScreen() {
 
   return (
     <Screen testID="practice-home" header={header} footer={footer}>
+      {isSignedIn && <OfflineNotice />}
       {status === 'loading' && <SkeletonLoader heights={SKELETON_HEIGHTS} />}
       {status === 'error' && <LoadErrorState onRetry={reload} />}
       {resumableSession && (
