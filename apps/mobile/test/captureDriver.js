@@ -77,8 +77,8 @@ export function openPractice({ components, ...options } = {}) {
 }
 
 /** Like `openPractice`, but starts on the Capture screen. */
-export function openSetup(options = {}) {
-  return renderStack(['Tabs', 'Capture'], { Capture: CaptureScreen }, options);
+export function openSetup({ components, ...options } = {}) {
+  return renderStack(['Tabs', 'Capture'], { Capture: CaptureScreen, ...components }, options);
 }
 
 export function listRouteNames() {

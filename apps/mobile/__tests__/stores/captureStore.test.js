@@ -114,6 +114,16 @@ describe('recording', () => {
     expect(camera.startRecording).toHaveBeenCalledTimes(startCount);
   });
 
+  it('starts over a resting ball once storage has been freed', async () => {
+    files.controls.setFreeBytes(0);
+    await dispatchEvents('startPressed', ARMED_EVENT, buildStatusEvent({ timestampMs: 0 }));
+
+    files.controls.setFreeBytes(1e9);
+    await dispatchEvents(buildStatusEvent({ timestampMs: 10_000 }));
+
+    expect(store.getState()).toMatchObject({ isRecording: true, isStorageLow: false });
+  });
+
   it('is discarded when storage runs low during the stroke', async () => {
     await dispatchEvents('startPressed', ARMED_EVENT, 'impact', buildMeasuredEvent());
     files.controls.setFreeBytes(0);

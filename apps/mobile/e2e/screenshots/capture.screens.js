@@ -28,7 +28,8 @@ test('setup', async ({ page, t, saveScreenshot }) => {
   await saveScreenshot('setup-complete');
 
   await controlCamera(page, 'setFrameRate', 30);
-  await controlCamera(page, 'setLight', 0.2);
+  await controlCamera(page, 'setLight', 0.1);
+  await expect(page.getByText(t('capture:framing.advice.tooDark'))).toBeVisible();
   await expect(page.getByText(t('capture:notice.lowFrameRate'))).toBeVisible();
   await saveScreenshot('setup-warnings');
 });
@@ -58,6 +59,9 @@ test('capture and results', async ({ page, t, saveScreenshot }) => {
 
   await strikePutt(page, { speedMps: 2.03, startAngleDeg: -1.6 });
   await saveScreenshot('result-calibration-offer');
+  await controlCamera(page, 'showBall');
+  await waitForCaptureState(page, 'armed');
+  await saveScreenshot('capture-calibration-offer');
   await page.getByTestId('calibration-offer').click();
   await page.getByLabel(t('calibration:distance')).fill('99');
   await getButton(page, t('calibration:save')).click();

@@ -12,7 +12,6 @@ export default function createCaptureSessionStore({ records, sessionId }) {
   let isLoaded = false;
 
   return createStore((set, get) => ({
-    sessionId,
     /** Oldest first, without the putts that await deletion. */
     putts: [],
     /** Indexes are not reused, because Undo can bring a deleted putt back. */
@@ -51,9 +50,6 @@ export default function createCaptureSessionStore({ records, sessionId }) {
     /** @returns {Promise<object | null>} null when the session had no putts and was discarded. */
     async endSession(changes) {
       await Promise.allSettled(pendingDeletions);
-      if (!(await records.getSession(sessionId))) {
-        return null;
-      }
       return closeSession(records, sessionId, { endedAt: new Date().toISOString(), ...changes });
     },
   }));

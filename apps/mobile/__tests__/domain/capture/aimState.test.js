@@ -27,6 +27,7 @@ describe('getAimStep', () => {
       [BALL_PLACED, BALL_LOCKED, TARGET_PLACED, 'ballLost'],
     ],
     ['ball', 'when a lock arrives after Reset', [BALL_PLACED, 'aimReset', BALL_LOCKED]],
+    ['ball', 'when a phone shift is reported after Reset', [BALL_PLACED, 'aimReset', 'phoneMoved']],
   ])('is %s %s', (expectedStep, _, events) => {
     const initialAim = createAimState({ targetDistanceM: 3, aimMode: 'target' });
 

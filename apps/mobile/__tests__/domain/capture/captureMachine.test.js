@@ -47,6 +47,7 @@ describe('reduceCapture', () => {
     ['re-arms when the countdown ends last', [...TO_RESULT, 'armed', 'countdownEnded'], 'armed'],
     ['skips the countdown on Next putt', [...TO_RESULT, 'armed', 'nextPuttPressed'], 'armed'],
     ['measures a stroke made during the countdown', [...TO_RESULT, 'armed', 'impact'], 'recording'],
+    ['pauses under a shown putt', [...TO_RESULT, 'pausePressed'], 'idle.paused'],
     ['ignores a putt after Pause', [...TO_ARMED, 'pausePressed', MEASURED], 'idle.paused'],
     [
       'looks for the ball anew on Resume',

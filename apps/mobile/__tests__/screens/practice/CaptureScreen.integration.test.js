@@ -1,5 +1,6 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { readRecords } from '../../../dev/storedRecords';
+import ReplayScreen from '../../../src/screens/review/ReplayScreen';
 import {
   advanceTime,
   emitEvents,
@@ -13,10 +14,16 @@ import {
 } from '../../../test/captureDriver';
 import changeAppState from '../../../test/changeAppState';
 import createScriptedCamera from '../../../test/createScriptedCamera';
-import { ARMED_EVENT, buildStatusEvent, PUTT_FAILED_EVENT } from '../../../test/trackerEvents';
+import {
+  ARMED_EVENT,
+  buildMeasuredEvent,
+  buildStatusEvent,
+  PUTT_FAILED_EVENT,
+} from '../../../test/trackerEvents';
 
 const readPutts = async services => (await readRecords(services)).putts;
 
+jest.mock('../../../src/design-system/components/Illustration', () => () => null);
 jest.useFakeTimers();
 
 describe('Setup', () => {
@@ -39,6 +46,14 @@ describe('Setup', () => {
     await openSetup({ camera });
 
     expect(screen.getByText('No camera found')).toBeOnTheScreen();
+  });
+
+  it('keeps a running camera mounted when the list of cameras changes', async () => {
+    const services = await startSession();
+    services.camera.controls.setCameraAvailable(false);
+    await strikePutt(services);
+
+    expect(screen.getByTestId('result-speed')).toBeOnTheScreen();
   });
 
   it('warns of a frame rate below 60', async () => {
@@ -106,6 +121,16 @@ describe('storing putts', () => {
 
     const [clip] = await services.files.listClips();
     expect(await readPutts(services)).toMatchObject([{ index: 1, clipLocalUri: clip.name }]);
+  });
+
+  it('deletes the clip of a putt that is discarded after a failed save', async () => {
+    const services = await startSession();
+    services.keyValueStorage.controls.setWritesFailing(true);
+    await strikePutt(services);
+
+    await pressButton('Discard putt');
+
+    expect(await services.files.listClips()).toEqual([]);
   });
 
   it('measures later putts against a changed target distance', async () => {
@@ -182,6 +207,15 @@ describe('hands-free play', () => {
     expect(listUtterances(services)).toEqual(['Ready']);
   });
 
+  it.each([
+    [false, 1],
+    [true, 0],
+  ])('with isVoiceEnabled %s, chimes %d times on arming', async (isVoiceEnabled, expectedCount) => {
+    const { audio } = await startSession({ settings: { isVoiceEnabled } });
+
+    expect(audio.controls.getPlayOnceCount()).toBe(expectedCount);
+  });
+
   it('plays tempo ticks over the ball only, and no haptics', async () => {
     const services = await startSession();
     await pressButton('Tempo ticks');
@@ -245,6 +279,17 @@ describe('calibration', () => {
     expect((await readPutts(services)).map(putt => putt.stimpFt)).toEqual([9, 6.04, 9]);
   });
 
+  it('stays with the offered putt when another is stored meanwhile', async () => {
+    const services = await startSession(FIRST_SESSION);
+    await strikePutt(services);
+    await emitEvents(services, ARMED_EVENT, 'impact', buildMeasuredEvent());
+    await fireEventAsync.press(screen.getByTestId('calibration-offer'));
+    await advanceTime(1000);
+
+    expect(await readPutts(services)).toHaveLength(2);
+    expect(screen.getByText(/^We estimated 3.28 m for putt 1/)).toBeOnTheScreen();
+  });
+
   it.each([
     ['far', 'Enter the distance as a number, such as 2.5.'],
     ['30', 'A putt at this speed rolls between 0.73 m and 7.28 m. Check the distance.'],
@@ -267,9 +312,35 @@ describe('leaving', () => {
     expect(services.camera.view).toMatchObject({ mountCount: 1, props: { isActive: false } });
   });
 
-  it('asks before closing, and can go on', async () => {
-    await startSession();
+  it("expects the next putt after Replay's Next putt", async () => {
+    const services = await startSession({ components: { Replay: ReplayScreen } });
+    await strikePutt(services);
+    // The scripted recording is not a playable video.
+    await services.files.deleteClip((await readPutts(services))[0].clipLocalUri);
+    await pressButton('Replay');
+
+    await pressButton('Next putt');
+
+    expect(screen.getByText('Place a ball')).toBeOnTheScreen();
+    expect(services.camera.handle.sendCommand).toHaveBeenLastCalledWith({
+      type: 'arm',
+      isAutomatic: false,
+    });
+  });
+
+  it('cannot be ended while a putt is being measured', async () => {
+    const services = await startSession();
     await pressButton('Close');
+    await emitEvents(services, 'impact');
+
+    await pressButton('End session');
+
+    expect(listRouteNames()).toEqual(['Tabs', 'Capture']);
+  });
+
+  it.each(['Close', 'End session'])('asks after %s over the camera, and can go on', async label => {
+    await startSession();
+    await pressButton(label);
     await pressButton('Keep putting');
 
     expect(screen.getByText('Ready')).toBeOnTheScreen();
@@ -289,6 +360,7 @@ describe('leaving', () => {
     const services = await startSession();
     await strikePutt(services);
     await pressButton('Delete putt');
+    await pressButton('Close');
     await pressButton('End session');
 
     expect(listRouteNames()).toEqual(['Tabs']);

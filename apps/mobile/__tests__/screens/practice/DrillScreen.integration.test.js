@@ -111,6 +111,24 @@ describe('a drill in progress', () => {
     expect(listUtterances(services).pop()).toBe('Within 3 degrees. Ready.');
   });
 
+  it('shows no target distance or offline miss in a Ladder', async () => {
+    const services = await startDrill('ladder');
+    expect(screen.getByText('Putt 1 · No need to tap')).toBeOnTheScreen();
+
+    await strikePutt(services);
+
+    expect(screen.getByTestId('result-distance')).toBeOnTheScreen();
+    expect(screen.queryByText(/Target|Offline/)).toBeNull();
+  });
+
+  it('returns to Setup to move the line', async () => {
+    await startDrill('gate');
+
+    await pressButton('Move the line');
+
+    expect(screen.getByText('Your line is set')).toBeOnTheScreen();
+  });
+
   it('keeps its score when it is ended early', async () => {
     const services = await startDrill('ladder');
     await strikePutt(services, { speedMps: 1 });

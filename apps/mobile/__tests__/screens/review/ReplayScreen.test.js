@@ -260,10 +260,10 @@ describe('actions', () => {
   });
 
   it.each([
-    ['Next putt', true],
+    ['Next putt', 'Previous'],
     ['Done', undefined],
-  ])('goes back with "%s" when isFromCapture is %s', async (label, isFromCapture) => {
-    await renderReplay({}, { isFromCapture });
+  ])('goes back with "%s" when captureRouteName is %s', async (label, captureRouteName) => {
+    await renderReplay({}, { captureRouteName });
 
     await pressButton(label);
 

@@ -51,7 +51,7 @@ function CaptureStage({ capture, insetStyle = undefined, children }) {
         style={isInset ? [CAMERA_INSET_STYLE, insetStyle] : fullStyle}
         renderOverlay={viewSize =>
           isSetup ? (
-            <AimOverlay store={store} viewSize={viewSize} />
+            <AimOverlay store={store} hasHole={capture.hasHole} viewSize={viewSize} />
           ) : (
             <ArmedOverlay store={store} viewSize={viewSize} />
           )

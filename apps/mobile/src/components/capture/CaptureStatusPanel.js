@@ -1,77 +1,28 @@
-/** The capture state in letters that can be read from the ball, with the last putt below it. */
+/** The panel below the camera after Setup: the capture state, the last putt, Pause and End. */
 
 import PropTypes from 'prop-types';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
-import AppText from '../../design-system/components/AppText';
 import Button from '../../design-system/components/Button';
 import ButtonRow from '../../design-system/components/ButtonRow';
-import { radii, spacing } from '../../design-system/spacing';
-import { typography } from '../../design-system/typography';
 import { isMeasuring, isPaused } from '../../domain/capture/captureSelectors';
 import { selectAnalysedPutts } from '../../domain/statistics';
 import useIsShortScreen from '../../hooks/capture/useIsShortScreen';
-import useFormatter from '../../hooks/useFormatter';
 import CameraPanel from './CameraPanel';
 import CaptureNotices from './CaptureNotices';
 import LastPuttSummary from './LastPuttSummary';
 import { capturePropType } from './propTypes';
-import getStatusColors from './statusColors';
+import StatusBanner from './StatusBanner';
 
-const styles = StyleSheet.create({
-  banner: {
-    paddingHorizontal: spacing.dense,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.dense,
-    borderRadius: radii.card,
-  },
-  // Every state's banner is as tall as that of `armed`, so the camera above keeps its size.
-  word: { justifyContent: 'center' },
-  longWord: { fontSize: 52, lineHeight: 64 },
-});
-
-function StatusBanner({ capture }) {
+function CaptureStatusPanel({ capture, accessory = undefined }) {
   const { t } = useTranslation('capture');
-  const { colors, controlEdge } = useTheme();
-  const { formatTargetDistance } = useFormatter();
-  const variant = useIsShortScreen() ? 'hero' : 'display';
-  const isLongWord = variant === 'display' && capture.status !== 'armed';
-  const { background, content } = getStatusColors(capture.status);
-  const stateKey = capture.reason ?? capture.status;
-  return (
-    <View accessible style={[styles.banner, controlEdge, { backgroundColor: colors[background] }]}>
-      <View style={[styles.word, { height: typography[variant].lineHeight }]}>
-        <AppText
-          variant={variant}
-          style={isLongWord ? styles.longWord : undefined}
-          color={content}
-          align="center"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          allowFontScaling={false}
-        >
-          {t(`status.${stateKey}`)}
-        </AppText>
-      </View>
-      <AppText variant="headline" color={content} align="center">
-        {t(`statusHint.${stateKey}`, {
-          index: capture.nextPuttIndex,
-          distance: formatTargetDistance(capture.targetDistanceM).text,
-        })}
-      </AppText>
-    </View>
-  );
-}
-
-StatusBanner.propTypes = {
-  capture: capturePropType.isRequired,
-};
-
-function CaptureStatusPanel({ capture, accessory = undefined, onEndSession }) {
-  const { t } = useTranslation('capture');
+  const navigation = useNavigation();
+  // The camera above needs room for both the ball and the target.
+  const isCompact = useIsShortScreen() || Boolean(accessory);
   const lastPutt = selectAnalysedPutts(capture.putts).pop();
 
+  // End session appears where Start putting and Next putt were, so a repeated or late tap can hit
+  // it. Going back asks first.
   const actions = (
     <ButtonRow hasEqualWidths>
       {isPaused(capture) ? (
@@ -90,16 +41,23 @@ function CaptureStatusPanel({ capture, accessory = undefined, onEndSession }) {
         icon="stop"
         label={t('end.action')}
         isLoading={capture.isStopped}
-        onPress={onEndSession}
+        onPress={() => navigation.goBack()}
       />
     </ButtonRow>
   );
 
   return (
     <CameraPanel variant="overlay" actions={actions}>
-      <StatusBanner capture={capture} />
+      <StatusBanner capture={capture} isCompact={isCompact} />
       {accessory}
-      {lastPutt && <LastPuttSummary putt={lastPutt} onPress={() => capture.openPutt(lastPutt)} />}
+      {lastPutt && (
+        <LastPuttSummary
+          putt={lastPutt}
+          hasHole={capture.hasHole}
+          isCompact={isCompact}
+          onPress={() => capture.openPutt(lastPutt)}
+        />
+      )}
       <CaptureNotices store={capture.store} />
     </CameraPanel>
   );
@@ -108,7 +66,6 @@ function CaptureStatusPanel({ capture, accessory = undefined, onEndSession }) {
 CaptureStatusPanel.propTypes = {
   capture: capturePropType.isRequired,
   accessory: PropTypes.node,
-  onEndSession: PropTypes.func.isRequired,
 };
 
 export default CaptureStatusPanel;

@@ -38,19 +38,23 @@ function CaptureView({ capture, accessory = undefined, onEditTarget = undefined,
   return (
     <OverlayTheme>
       <CameraTopBar store={capture.store}>
-        <VoiceButton variant="overlay" hasLabel />
+        <VoiceButton variant="overlay" />
       </CameraTopBar>
       <FloatingRow>
-        <Chip
-          testID="edit-target"
-          variant="overlay"
-          icon="flag"
-          iconColor="primary"
-          aria-label={t('target', { distance })}
-          label={distance}
-          trailingIcon={onEditTarget && 'chevron-down'}
-          onPress={onEditTarget}
-        />
+        {onEditTarget ? (
+          <Chip
+            testID="edit-target"
+            variant="overlay"
+            icon="flag"
+            iconColor="primary"
+            aria-label={t('target', { distance })}
+            label={distance}
+            trailingIcon="chevron-down"
+            onPress={onEditTarget}
+          />
+        ) : (
+          <Chip variant="overlay" icon="scan" label={t('moveLine')} onPress={capture.openSetup} />
+        )}
         <Chip
           role="switch"
           aria-label={t('tempo.label')}
@@ -62,7 +66,7 @@ function CaptureView({ capture, accessory = undefined, onEditTarget = undefined,
           onPress={tempo.toggleTempo}
         />
       </FloatingRow>
-      <CaptureStatusPanel capture={capture} accessory={accessory} onEndSession={onEndSession} />
+      <CaptureStatusPanel capture={capture} accessory={accessory} />
     </OverlayTheme>
   );
 }

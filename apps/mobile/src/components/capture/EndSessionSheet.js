@@ -1,8 +1,9 @@
-/** Asks before the close button or Android's back button abandons a capture. */
+/** Asks before going back ends a capture. A putt that is being measured is stored first. */
 
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import ConfirmSheet from '../../design-system/components/ConfirmSheet';
+import { isMeasuring } from '../../domain/capture/captureSelectors';
 import useLeaveGuard from '../../hooks/capture/useLeaveGuard';
 import { capturePropType } from './propTypes';
 
@@ -23,6 +24,7 @@ function EndSessionSheet({ capture, onEndSession }) {
       message={t(getMessageKey(capture))}
       confirmLabel={t('end.action')}
       cancelLabel={t('end.cancel')}
+      isLoading={isMeasuring(capture)}
       onCancel={cancelLeave}
       onConfirm={() => {
         cancelLeave();

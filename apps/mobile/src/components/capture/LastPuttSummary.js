@@ -1,4 +1,4 @@
-/** The last putt's speed and offline miss. Pressing it shows the whole result again. */
+/** The last putt's speed, and its offline miss or distance. Pressing it reopens the result. */
 
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,6 @@ import PressableScale from '../../design-system/components/PressableScale';
 import { spacing } from '../../design-system/spacing';
 import { MISS_SIDE_COLORS } from '../../design-system/themes';
 import { getMissSide } from '../../domain/puttMetrics';
-import useIsShortScreen from '../../hooks/capture/useIsShortScreen';
 import useFormatter from '../../hooks/useFormatter';
 import { puttPropType } from '../review/propTypes';
 
@@ -25,13 +24,31 @@ const styles = StyleSheet.create({
   },
 });
 
-function LastPuttSummary({ putt, onPress }) {
+function Metric({ label, quantity: { value, unit }, size, side = undefined }) {
+  return (
+    <View style={styles.metric}>
+      <View style={styles.labels}>
+        <AppText variant="label" color="onOverlayMuted">
+          {label}
+        </AppText>
+        {side && <DirectionLabel side={side} />}
+      </View>
+      <MetricValue size={size} value={value} unit={unit} color={MISS_SIDE_COLORS[side]} />
+    </View>
+  );
+}
+
+Metric.propTypes = {
+  label: PropTypes.string.isRequired,
+  quantity: PropTypes.shape({ value: PropTypes.string, unit: PropTypes.string }).isRequired,
+  size: PropTypes.number.isRequired,
+  side: PropTypes.string,
+};
+
+function LastPuttSummary({ putt, hasHole, isCompact, onPress }) {
   const { t } = useTranslation('capture');
-  const { formatSpeed, formatOffset } = useFormatter();
-  const size = useIsShortScreen() ? 32 : 56;
-  const side = getMissSide(putt.offlineCm);
-  const speed = formatSpeed(putt.speedMps);
-  const offline = formatOffset(putt.offlineCm);
+  const { formatSpeed, formatOffset, formatDistance } = useFormatter();
+  const size = isCompact ? 32 : 56;
   return (
     <PressableScale
       testID="last-putt"
@@ -39,32 +56,29 @@ function LastPuttSummary({ putt, onPress }) {
       onPress={onPress}
       style={styles.row}
     >
-      <View style={styles.metric}>
-        <AppText variant="label" color="onOverlayMuted">
-          {t('lastPutt.speed')}
-        </AppText>
-        <MetricValue size={size} value={speed.value} unit={speed.unit} />
-      </View>
-      <View style={styles.metric}>
-        <View style={styles.labels}>
-          <AppText variant="label" color="onOverlayMuted">
-            {t('lastPutt.offline')}
-          </AppText>
-          <DirectionLabel side={side} />
-        </View>
-        <MetricValue
+      <Metric label={t('lastPutt.speed')} quantity={formatSpeed(putt.speedMps)} size={size} />
+      {hasHole ? (
+        <Metric
+          label={t('lastPutt.offline')}
+          quantity={formatOffset(putt.offlineCm)}
           size={size}
-          value={offline.value}
-          unit={offline.unit}
-          color={MISS_SIDE_COLORS[side]}
+          side={getMissSide(putt.offlineCm)}
         />
-      </View>
+      ) : (
+        <Metric
+          label={t('result.distance')}
+          quantity={formatDistance(putt.distanceM)}
+          size={size}
+        />
+      )}
     </PressableScale>
   );
 }
 
 LastPuttSummary.propTypes = {
   putt: puttPropType.isRequired,
+  hasHole: PropTypes.bool.isRequired,
+  isCompact: PropTypes.bool.isRequired,
   onPress: PropTypes.func.isRequired,
 };
 

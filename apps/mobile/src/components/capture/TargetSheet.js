@@ -21,7 +21,7 @@ function TargetSheet({ isOpen, onMoveLine, onClose }) {
       <ButtonRow hasEqualWidths>
         <Button
           variant="tonal"
-          label={t('targetSheet.moveLine')}
+          label={t('moveLine')}
           onPress={() => {
             onClose();
             onMoveLine();

@@ -23,6 +23,7 @@ function Scoreboard({ progress, shownPutt = null }) {
   const { t } = useTranslation('drills');
   const formatter = useFormatter();
   const isShortScreen = useIsShortScreen();
+  const hasRoomForMarks = !(isShortScreen && shownPutt);
   const { drillType, attempts, score, runLength = score, remainingCount, isFinished } = progress;
   const attempt = attempts.find(({ puttId }) => puttId === shownPutt?.id);
   const prompt =
@@ -55,7 +56,7 @@ function Scoreboard({ progress, shownPutt = null }) {
           unitColor="onTurfMuted"
         />
       </View>
-      <AttemptMarks progress={progress} isLive />
+      {hasRoomForMarks && <AttemptMarks progress={progress} isLive />}
     </Card>
   );
 }

@@ -54,7 +54,7 @@ const AIM_UPDATES = {
   }),
 };
 
-const BALL_REPORT_TYPES = ['ballLocked', 'ballNotFound', 'ballLost'];
+const BALL_REPORT_TYPES = ['ballLocked', 'ballNotFound', 'ballLost', 'armed', 'phoneMoved'];
 
 /** @returns {AimState} */
 export function createAimState({ targetDistanceM, aimMode }) {

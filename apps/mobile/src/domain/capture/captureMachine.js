@@ -20,7 +20,7 @@
 
 import { isTracking } from './captureSelectors';
 
-export const NO_BALL_TIMEOUT_MS = 180_000;
+const NO_BALL_TIMEOUT_MS = 180_000;
 
 /** @type {CaptureState} */
 export const INITIAL_CAPTURE_STATE = {
@@ -94,6 +94,7 @@ function rearmIfDue(state) {
 }
 
 const openSetup = state => enterState(state, 'idle.setup');
+const pauseCapture = state => enterState(state, 'idle.paused');
 const reopenPutt = (state, { putt }) => showPutt(state, putt, 'manual');
 
 const STROKE_TRANSITIONS = {
@@ -114,7 +115,7 @@ const LIVE_TRANSITIONS = {
 const BETWEEN_PUTTS_TRANSITIONS = {
   ...LIVE_TRANSITIONS,
   status: checkNoBallTimeout,
-  pausePressed: state => enterState(state, 'idle.paused'),
+  pausePressed: pauseCapture,
   setupOpened: openSetup,
   puttOpened: reopenPutt,
 };
@@ -134,6 +135,7 @@ const SHOWN_PUTT_TRANSITIONS = {
   countdownEnded: state => rearmIfDue({ ...state, rearmTrigger: 'nextBall' }),
   nextPuttPressed: prepareNextPutt,
   resumeRequested: prepareNextPutt,
+  pausePressed: pauseCapture,
   setupOpened: openSetup,
 };
 

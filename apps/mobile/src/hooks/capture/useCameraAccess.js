@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useServices } from '../../context/RuntimeContext';
 import useIsAppActive from '../useIsAppActive';
 import useSettings from '../useSettings';
@@ -27,7 +27,12 @@ export default function useCameraAccess() {
     }
   }, [camera, isAppActive]);
 
-  const positions = CAMERA_POSITIONS.filter(candidate => camera.hasCamera(candidate));
+  // Read once: a mounted camera that disappears reports an error, which restarts Setup.
+  const positions = useMemo(
+    () =>
+      CAMERA_POSITIONS.filter(candidate => permission === 'granted' && camera.hasCamera(candidate)),
+    [camera, permission],
+  );
   const position = positions.includes(preferredPosition) ? preferredPosition : positions[0];
   return {
     access: permission === 'granted' && !position ? 'unavailable' : permission,

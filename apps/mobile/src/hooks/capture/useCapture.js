@@ -17,6 +17,8 @@ import useRearmCountdown from './useRearmCountdown';
  * @param {{kind: 'camera' | 'green', drillType?: string}} options.sessionFields For a new session.
  * @param {'target' | 'parallel'} [options.aimMode] Read once.
  * @param {number} options.targetDistanceM
+ * @param {boolean} [options.hasHole] False when putts aim along the line at no set distance, so
+ *   that `targetDistanceM` is not shown.
  * @param {number} [options.stimpFt] By default, that of the user's surface.
  * @param {boolean} [options.isHeld] While true, nothing is measured and capture does not re-arm.
  * @param {(putt: object) => void} [options.onPuttStored] Also called for a failed putt.
@@ -29,6 +31,7 @@ export default function useCapture({
   sessionFields,
   aimMode = 'target',
   targetDistanceM,
+  hasHole = true,
   stimpFt,
   isHeld = false,
   onPuttStored,
@@ -82,16 +85,15 @@ export default function useCapture({
   return {
     ...machine,
     store,
-    sessionId: session.sessionId,
     putts,
     nextPuttIndex: session.nextIndex,
     targetDistanceM,
+    hasHole,
     isSetup: machine.reason === 'setup',
     isCameraActive,
     isStopped,
     countdownSeconds,
 
-    speakText: voice.speakText,
     requestNextPutt: () => dispatchEvent({ type: 'nextPuttPressed' }),
     pauseCapture: () => dispatchEvent({ type: 'pausePressed' }),
     /** Ends a pause, or closes the shown putt without its countdown. */
@@ -100,7 +102,7 @@ export default function useCapture({
     openPutt: putt => dispatchEvent({ type: 'puttOpened', putt }),
     deletePutt: session.deletePuttWithUndo,
     retrySave: () => dispatchEvent({ type: 'saveRetried' }),
-    discardOutcome: () => dispatchEvent({ type: 'outcomeDiscarded' }),
+    discardOutcome: saving.discardOutcome,
     stopCapture,
     endSession,
   };

@@ -44,7 +44,6 @@ export default function useCaptureSession({ sessionId, sessionFields }) {
   }
 
   return {
-    sessionId: session.sessionId,
     putts: session.putts,
     nextIndex: session.nextIndex,
     addPutt: putt => session.addPutt(putt, { ...surfaceFields, ...sessionFields }),

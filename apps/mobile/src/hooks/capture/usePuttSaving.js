@@ -1,8 +1,9 @@
 import { useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
+import { useServices } from '../../context/RuntimeContext';
 import { computeStopDelayMs } from '../../domain/capture/recordingPolicy';
 import createId from '../../services/createId';
-import { getClipName } from '../../services/records/clipFiles';
+import { deleteClipFiles, getClipName } from '../../services/records/clipFiles';
 import useStableCallback from '../useStableCallback';
 
 const selectOutcomeToSave = ({ machine }) => (machine.reason === 'saving' ? machine.outcome : null);
@@ -20,6 +21,8 @@ async function finishClip(recorder, puttId, { measurement }) {
 
 /** Stores the outcome and its clip whenever the machine enters `analysing.saving`. */
 export default function usePuttSaving(store, { buildPutt, storePutt, onPuttStored }) {
+  const { files } = useServices();
+  const { dispatchEvent } = store.getState();
   const outcomeToSave = useStore(store, selectOutcomeToSave);
   // A retry stores the same putt again, because its recording can be finished only once.
   const draftRef = useRef(null);
@@ -35,7 +38,6 @@ export default function usePuttSaving(store, { buildPutt, storePutt, onPuttStore
   }
 
   const saveOutcome = useStableCallback(async outcome => {
-    const { dispatchEvent } = store.getState();
     if (draftRef.current?.outcome !== outcome) {
       draftRef.current = await createDraft(outcome);
     }
@@ -54,5 +56,10 @@ export default function usePuttSaving(store, { buildPutt, storePutt, onPuttStore
     }
   }, [outcomeToSave, saveOutcome]);
 
-  return { waitForSave: () => saveRef.current };
+  function discardOutcome() {
+    deleteClipFiles(files, [draftRef.current.putt.id]);
+    dispatchEvent({ type: 'outcomeDiscarded' });
+  }
+
+  return { waitForSave: () => saveRef.current, discardOutcome };
 }

@@ -22,6 +22,7 @@ export default function useDrill({ drillType, sessionId }) {
     sessionId,
     sessionFields: { kind: 'camera', drillType },
     targetDistanceM: drillType === 'streak' ? STREAK_DISTANCE_M : targetDistanceM,
+    hasHole: drillType !== 'ladder',
     isHeld: progress.isFinished,
     readySpeech: formatReadySpeech(t, formatter, progress),
     getResultSpeech: () => formatResultSpeech(t, progress, bestScore),

@@ -20,6 +20,8 @@ function CaptureScreen({ route }) {
   const { resumeSessionId, shouldCalibrate = false } = route.params ?? {};
   const targetDistanceM = useSettings(settings => settings.targetDistanceM);
   const [sheetName, setSheetName] = useState(null);
+  // A putt that is stored while the sheet is open must not replace the one that was asked about.
+  const [calibrationPutt, setCalibrationPutt] = useState(null);
   const offer = useCalibrationOffer({ isRequested: shouldCalibrate });
   const capture = useCapture({
     sessionId: resumeSessionId,
@@ -33,8 +35,13 @@ function CaptureScreen({ route }) {
   const isCalibrationOffered = Boolean(lastPutt) && offer.isOfferedFor(lastPutt);
   const closeSheet = () => setSheetName(null);
 
+  const openCalibration = () => {
+    setCalibrationPutt(lastPutt);
+    setSheetName('calibration');
+  };
+
   const calibrationOffer = isCalibrationOffered && capture.reason !== 'puttFailed' && (
-    <CalibrationOffer onAccept={() => setSheetName('calibration')} onSkip={offer.closeOffer} />
+    <CalibrationOffer onAccept={openCalibration} onSkip={offer.closeOffer} />
   );
 
   return (
@@ -52,11 +59,11 @@ function CaptureScreen({ route }) {
         onMoveLine={capture.openSetup}
         onClose={closeSheet}
       />
-      {isCalibrationOffered && (
+      {calibrationPutt && (
         <CalibrationSheet
-          key={lastPutt.id}
+          key={calibrationPutt.id}
           isOpen={sheetName === 'calibration'}
-          putt={lastPutt}
+          putt={calibrationPutt}
           onClose={closeSheet}
           onSaved={() => {
             closeSheet();

@@ -10,10 +10,12 @@ import useRecordQuery from '../../hooks/useRecordQuery';
 export default function ReplayScreen() {
   const { t } = useTranslation('replay');
   const navigation = useNavigation();
-  const { puttId, isFromCapture } = useRoute().params;
+  const { puttId, captureRouteName } = useRoute().params;
   const query = useCallback(records => records.getPutt(puttId), [puttId]);
   const { data: putt, status, reload } = useRecordQuery(query);
   const leaveScreen = () => navigation.goBack();
+  const requestNextPutt = () =>
+    navigation.popTo(captureRouteName, { isNextPuttRequested: true }, { merge: true });
 
   if (!putt) {
     return (
@@ -30,8 +32,8 @@ export default function ReplayScreen() {
     <PuttReplay
       key={putt.id}
       putt={putt}
-      leaveLabel={t(isFromCapture ? 'nextPutt' : 'common:done')}
-      onLeave={leaveScreen}
+      leaveLabel={t(captureRouteName ? 'nextPutt' : 'common:done')}
+      onLeave={captureRouteName ? requestNextPutt : leaveScreen}
     />
   );
 }

@@ -1,6 +1,7 @@
 /** Carries out the recording policy on the camera, and turns a stroke's recording into a clip. */
 
 import { isRestartDue, isStorageLow } from '../../domain/capture/recordingPolicy';
+import createTaskQueue from '../createTaskQueue';
 
 function waitFor(durationMs) {
   return new Promise(resolve => {
@@ -18,14 +19,12 @@ function waitFor(durationMs) {
  * @param {(changes: {isRecording?: boolean, isStorageLow?: boolean}) => void} options.onChange
  */
 export default function createClipRecorder({ getCamera, files, onChange }) {
-  let queue = Promise.resolve();
+  const enqueueTask = createTaskQueue();
   let isRecording = false;
   let firstStatusMs = null;
 
-  const serializeOperation = operation => options => {
-    queue = queue.then(() => operation(options)).catch(() => null);
-    return queue;
-  };
+  const serializeOperation = operation => options =>
+    enqueueTask(() => operation(options)).catch(() => null);
 
   function setRecording(isNowRecording) {
     isRecording = isNowRecording;
@@ -86,10 +85,13 @@ export default function createClipRecorder({ getCamera, files, onChange }) {
     /** Stops after `delayMs`, and resolves to `{name, durationMs, startTimestampMs}` or null. */
     saveClip: serializeOperation(saveClip),
 
-    /** Takes each tracker `status` event while the ball is at address. */
+    /**
+     * Takes each tracker `status` event while the ball is at address. A restart also retries a
+     * recording that failed to start or had no storage.
+     */
     restartIfDue({ timestampMs, isPutterStill }) {
       firstStatusMs ??= timestampMs;
-      if (isRecording && isRestartDue({ elapsedMs: timestampMs - firstStatusMs, isPutterStill })) {
+      if (isRestartDue({ elapsedMs: timestampMs - firstStatusMs, isPutterStill })) {
         firstStatusMs = timestampMs;
         restartRecording();
       }

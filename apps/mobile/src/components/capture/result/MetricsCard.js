@@ -45,7 +45,7 @@ LabelledMetric.propTypes = {
   side: PropTypes.string,
 };
 
-function MetricsCard({ putt, numeralScale }) {
+function MetricsCard({ putt, hasHole, numeralScale }) {
   const { t } = useTranslation('capture');
   const formatter = useFormatter();
   const { width } = useWindowDimensions();
@@ -86,7 +86,7 @@ function MetricsCard({ putt, numeralScale }) {
         />
       </View>
       <OverlayTheme>
-        <PuttDiagram putt={putt} />
+        <PuttDiagram putt={putt} hasHole={hasHole} />
       </OverlayTheme>
     </Card>
   );
@@ -94,6 +94,7 @@ function MetricsCard({ putt, numeralScale }) {
 
 MetricsCard.propTypes = {
   putt: puttPropType.isRequired,
+  hasHole: PropTypes.bool.isRequired,
   numeralScale: PropTypes.number.isRequired,
 };
 

@@ -54,10 +54,15 @@ Trace.propTypes = {
   color: PropTypes.string.isRequired,
 };
 
-function DiagramMarks({ putt, size }) {
+function DiagramMarks({ putt, hasHole, size }) {
   const { colors } = useTheme();
   const { units, formatDistance } = useFormatter();
-  const { start, end, hole, ticks } = computePuttDiagramLayout(putt, size, units);
+  const targetDistanceM = hasHole ? putt.targetDistanceM : putt.distanceM;
+  const { start, end, hole, ticks } = computePuttDiagramLayout(
+    { ...putt, targetDistanceM },
+    size,
+    units,
+  );
   const { unit } = formatDistance(putt.distanceM);
   const traceColor = colors[MISS_SIDE_COLORS[getMissSide(putt.offlineCm)]];
   const areTicksOnRight = end.x < start.x;
@@ -79,14 +84,24 @@ function DiagramMarks({ putt, size }) {
         fill={traceColor}
         fillOpacity={0.18}
       />
-      <G stroke={colors.onOverlay} strokeWidth={2} fill={colors.turf900}>
-        <Path d={`M${start.x} ${start.y}V${hole.y}`} strokeWidth={1.5} strokeDasharray={[3, 5]} />
-        <Circle cx={hole.x} cy={hole.y} r={hole.radius} />
-      </G>
-      <G transform={`translate(${hole.x} ${hole.y}) scale(${hole.radius})`}>
-        <Path d={FLAG_PATH} fill={colors.ballTrace} />
-        <Path d="M-.2 -.55v1.1" stroke={colors.onOverlay} strokeWidth={0.08} />
-      </G>
+      <Path
+        d={`M${start.x} ${start.y}V${hole.y}`}
+        stroke={colors.onOverlay}
+        strokeWidth={1.5}
+        strokeDasharray={[3, 5]}
+      />
+      {hasHole && (
+        <G transform={`translate(${hole.x} ${hole.y}) scale(${hole.radius})`}>
+          <Circle
+            r={1}
+            fill={colors.turf900}
+            stroke={colors.onOverlay}
+            strokeWidth={2 / hole.radius}
+          />
+          <Path d={FLAG_PATH} fill={colors.ballTrace} />
+          <Path d="M-.2 -.55v1.1" stroke={colors.onOverlay} strokeWidth={0.08} />
+        </G>
+      )}
       <Trace start={start} end={end} color={traceColor} />
       <Circle
         cx={start.x}
@@ -103,15 +118,16 @@ function DiagramMarks({ putt, size }) {
 
 DiagramMarks.propTypes = {
   putt: puttPropType.isRequired,
+  hasHole: PropTypes.bool.isRequired,
   size: viewSizePropType.isRequired,
 };
 
-function PuttDiagram({ putt }) {
+function PuttDiagram({ putt, hasHole }) {
   const { size, onLayout } = useLayoutSize();
   return (
     <View aria-hidden style={styles.diagram} onLayout={onLayout}>
       <TurfStripes />
-      {size && <DiagramMarks putt={putt} size={size} />}
+      {size && <DiagramMarks putt={putt} hasHole={hasHole} size={size} />}
       <View style={styles.sides}>
         <DirectionLabel side="left" variant="captionStrong" allowFontScaling={false} />
         <DirectionLabel side="right" variant="captionStrong" allowFontScaling={false} />
@@ -122,6 +138,7 @@ function PuttDiagram({ putt }) {
 
 PuttDiagram.propTypes = {
   putt: puttPropType.isRequired,
+  hasHole: PropTypes.bool.isRequired,
 };
 
 export default memo(PuttDiagram);

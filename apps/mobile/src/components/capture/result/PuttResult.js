@@ -1,14 +1,15 @@
 /** The stored putt that capture is showing: its measurements, or why it has none. */
 
 import PropTypes from 'prop-types';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
+import { StyleSheet, View } from 'react-native';
 import BottomActionBar from '../../../design-system/components/BottomActionBar';
 import Button from '../../../design-system/components/Button';
-import Notice from '../../../design-system/components/Notice';
 import Screen from '../../../design-system/components/Screen';
+import { spacing } from '../../../design-system/spacing';
 import useIsShortScreen from '../../../hooks/capture/useIsShortScreen';
+import usePuttReplay from '../../../hooks/capture/usePuttReplay';
+import useLayoutSize from '../../../hooks/useLayoutSize';
 import CaptureNotices from '../CaptureNotices';
 import { capturePropType } from '../propTypes';
 import CaptionedButton from './CaptionedButton';
@@ -19,20 +20,29 @@ import RearmStatus from './RearmStatus';
 import ResultHeader from './ResultHeader';
 import StrokeCard from './StrokeCard';
 
-/** Shrinks the numerals so that the tip stays in view. */
-function getNumeralScale(isShortScreen, hasAccessory) {
-  if (isShortScreen) {
-    return 0.55;
-  }
-  return hasAccessory ? 0.78 : 1;
+const SHORT_SCREEN_NUMERAL_SCALE = 0.55;
+const MIN_NUMERAL_SCALE = 0.44;
+// The sum of the four numerals' heights at a scale of 1.
+const NUMERALS_HEIGHT = 288;
+
+const styles = StyleSheet.create({
+  banners: { gap: spacing.sm },
+});
+
+/** Shrinks the numerals by the height of the banners above them, so that the tip stays in view. */
+function computeNumeralScale(isShortScreen, bannersHeight) {
+  const fullScale = isShortScreen ? SHORT_SCREEN_NUMERAL_SCALE : 1;
+  return Math.max(fullScale - bannersHeight / NUMERALS_HEIGHT, MIN_NUMERAL_SCALE);
 }
 
 function PuttResult({ capture, accessory = undefined, onEditTarget = undefined, onEndSession }) {
   const { t } = useTranslation('capture');
-  const navigation = useNavigation();
-  const hasLowStorage = useStore(capture.store, state => state.isStorageLow);
-  const numeralScale = getNumeralScale(useIsShortScreen(), Boolean(accessory));
-  const { putt } = capture;
+  const openReplay = usePuttReplay(capture);
+  const banners = useLayoutSize();
+  const { putt, hasHole } = capture;
+  // Without a hole, the banners take the room of the offline card.
+  const bannersHeight = hasHole ? (banners.size?.height ?? 0) : 0;
+  const numeralScale = computeNumeralScale(useIsShortScreen(), bannersHeight);
   const isAnalysed = putt.status === 'analysed';
 
   const deleteShownPutt = () => {
@@ -54,7 +64,7 @@ function PuttResult({ capture, accessory = undefined, onEditTarget = undefined, 
             icon="play-circle-outline"
             label={t('result.replay')}
             isDisabled={!putt.clipLocalUri}
-            onPress={() => navigation.navigate('Replay', { puttId: putt.id, isFromCapture: true })}
+            onPress={() => openReplay(putt)}
           />
         )}
         <Button testID="next-putt" label={t('result.next')} onPress={capture.requestNextPutt} />
@@ -64,23 +74,29 @@ function PuttResult({ capture, accessory = undefined, onEditTarget = undefined, 
 
   return (
     <Screen
-      header={<ResultHeader putt={putt} onEditTarget={onEditTarget} onEndSession={onEndSession} />}
+      header={
+        <ResultHeader
+          putt={putt}
+          hasHole={hasHole}
+          onEditTarget={onEditTarget}
+          onEndSession={onEndSession}
+        />
+      }
       footer={footer}
     >
-      {accessory}
+      <View style={styles.banners} onLayout={banners.onLayout}>
+        {accessory}
+        <CaptureNotices store={capture.store} isClipMissing={isAnalysed && !putt.clipLocalUri} />
+      </View>
       {isAnalysed ? (
         <>
-          {!putt.clipLocalUri && !hasLowStorage && (
-            <Notice tone="warning" message={t('notice.recordingFailed')} />
-          )}
-          <OfflineCard offlineCm={putt.offlineCm} numeralScale={numeralScale} />
-          <MetricsCard putt={putt} numeralScale={numeralScale} />
+          {hasHole && <OfflineCard offlineCm={putt.offlineCm} numeralScale={numeralScale} />}
+          <MetricsCard putt={putt} hasHole={hasHole} numeralScale={numeralScale} />
           <StrokeCard putt={putt} />
         </>
       ) : (
         <FailedPutt />
       )}
-      <CaptureNotices store={capture.store} />
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
 });
 
-function ResultHeader({ putt, onEditTarget = undefined, onEndSession }) {
+function ResultHeader({ putt, hasHole, onEditTarget = undefined, onEndSession }) {
   const { t } = useTranslation('capture');
   const { formatTargetDistance, formatStimp } = useFormatter();
   const Titles = onEditTarget ? PressableScale : View;
@@ -34,7 +34,7 @@ function ResultHeader({ putt, onEditTarget = undefined, onEndSession }) {
       <Titles testID="edit-target" onPress={onEditTarget} style={styles.titles}>
         <AppText variant="title2">{t('result.title', { index: putt.index })}</AppText>
         <AppText variant="caption" color="textSecondary">
-          {`${target} · ${stimp}\u00A0`}
+          {hasHole ? `${target} · ${stimp}\u00A0` : stimp}
           {onEditTarget && <Icon name="chevron-down" size={11} color="textSecondary" />}
         </AppText>
       </Titles>
@@ -46,6 +46,7 @@ function ResultHeader({ putt, onEditTarget = undefined, onEndSession }) {
 
 ResultHeader.propTypes = {
   putt: puttPropType.isRequired,
+  hasHole: PropTypes.bool.isRequired,
   onEditTarget: PropTypes.func,
   onEndSession: PropTypes.func.isRequired,
 };

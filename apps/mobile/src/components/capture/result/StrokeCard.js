@@ -1,4 +1,4 @@
-/** The stroke's tempo, when it was measured, and the coaching tip. */
+/** The coaching tip, and the stroke's tempo when it was measured. */
 
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -30,6 +30,14 @@ function StrokeCard({ putt: { backstrokeMs, forwardMs, tip } }) {
   const { t } = useTranslation('capture');
   return (
     <ListCard>
+      {Boolean(tip) && (
+        <View style={styles.row}>
+          <Icon name="bulb" size={20} color="primaryText" />
+          <AppText testID="result-tip" variant="label" style={styles.tip}>
+            {t(tip)}
+          </AppText>
+        </View>
+      )}
       {Boolean(backstrokeMs && forwardMs) && (
         <View accessible testID="result-tempo" style={[styles.row, styles.tempoRow]}>
           <AppText variant="label" color="textSecondary">
@@ -50,14 +58,6 @@ function StrokeCard({ putt: { backstrokeMs, forwardMs, tip } }) {
               </AppText>
             </View>
           </View>
-        </View>
-      )}
-      {Boolean(tip) && (
-        <View style={styles.row}>
-          <Icon name="bulb" size={20} color="primaryText" />
-          <AppText testID="result-tip" variant="label" style={styles.tip}>
-            {t(tip)}
-          </AppText>
         </View>
       )}
     </ListCard>

@@ -1,5 +1,6 @@
 /** The surface over the camera on which the user marks the ball and the target. */
 
+import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -20,7 +21,7 @@ import MarkLabel from './MarkLabel';
 const TARGET_RADIUS = 18;
 const UNLOCKED_BALL_RADIUS = 22;
 
-function AimOverlay({ store, viewSize }) {
+function AimOverlay({ store, hasHole, viewSize }) {
   const { t } = useTranslation('capture');
   const { colors } = useTheme();
   const { formatTargetDistance } = useFormatter();
@@ -31,6 +32,7 @@ function AimOverlay({ store, viewSize }) {
   const ballCenter = ball?.center ?? ballPoint;
   const ballRadius = ball ? getRingRadius(ball.radius) : UNLOCKED_BALL_RADIUS;
   const isNotFound = aim.ballStatus === 'notFound';
+  const distance = formatTargetDistance(aim.targetDistanceM).text;
 
   return (
     <GestureDetector gesture={gesture}>
@@ -78,7 +80,7 @@ function AimOverlay({ store, viewSize }) {
           <MarkLabel center={targetPoint} radius={TARGET_RADIUS} viewSize={viewSize}>
             <Chip
               variant="overlay"
-              label={t('target', { distance: formatTargetDistance(aim.targetDistanceM).text })}
+              label={hasHole ? t('target', { distance }) : t('nudge.target')}
             />
           </MarkLabel>
         )}
@@ -89,6 +91,7 @@ function AimOverlay({ store, viewSize }) {
 
 AimOverlay.propTypes = {
   store: captureStorePropType.isRequired,
+  hasHole: PropTypes.bool.isRequired,
   viewSize: viewSizePropType.isRequired,
 };
 

@@ -1,30 +1,30 @@
-/** Places `children` beside a round mark, on the side that has more room. */
+/** Positions `children` next to a round mark, wholly in view and clear of the top bar. */
 
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../../design-system/spacing';
+import computeMarkLabelPosition from '../../../domain/capture/markLabelPosition';
+import useLayoutSize from '../../../hooks/useLayoutSize';
 import { useTopBarBottom } from '../CameraTopBar';
 import { viewPointPropType, viewSizePropType } from '../propTypes';
 
 const styles = StyleSheet.create({
-  label: {
-    position: 'absolute',
-    height: sizes.touchTarget,
-    justifyContent: 'center',
-    pointerEvents: 'none',
-  },
+  // A transform positions it, because an inset would narrow the text.
+  label: { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' },
+  unmeasured: { opacity: 0 },
 });
 
-function MarkLabel({ center: [x, y], radius, viewSize: { width }, children }) {
+function MarkLabel({ center, radius, viewSize, children }) {
   const topBarBottom = useTopBarBottom();
-  const isOnLeft = x > 0.55 * width;
-  const inset = (isOnLeft ? width - x : x) + radius + spacing.sm;
-  const position = {
-    [isOnLeft ? 'right' : 'left']: inset,
-    top: Math.max(y - sizes.touchTarget / 2, topBarBottom),
-    maxWidth: width - inset - spacing.xs,
-  };
-  return <View style={[styles.label, position]}>{children}</View>;
+  const { size, onLayout } = useLayoutSize();
+  const [left, top] = size
+    ? computeMarkLabelPosition({ center, radius }, size, viewSize.width)
+    : [0, 0];
+  const transform = [{ translateX: left }, { translateY: Math.max(top, topBarBottom) }];
+  return (
+    <View style={[styles.label, size ? { transform } : styles.unmeasured]} onLayout={onLayout}>
+      {children}
+    </View>
+  );
 }
 
 MarkLabel.propTypes = {
