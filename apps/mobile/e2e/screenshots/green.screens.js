@@ -116,8 +116,10 @@ test('green practice before a putt', async ({ page, t, saveScreenshot }) => {
 test('round summary', async ({ page, saveScreenshot }) => {
   await openRoundSummary(page, playPutts(buildGame(), [SIX_HOLES, SIX_HOLES, SIX_HOLES].flat()));
   await saveScreenshot('round-summary');
-  await page.getByTestId('round-summary').getByTestId('ad-slot').scrollIntoViewIfNeeded();
+  await page.getByTestId('green-strokes-gained').scrollIntoViewIfNeeded();
   await saveScreenshot('round-summary-strokes-gained');
+  await page.getByTestId('round-summary').getByTestId('ad-slot').scrollIntoViewIfNeeded();
+  await saveScreenshot('round-summary-putts');
 
   const game = playPutts(buildGame(), [...SIX_HOLES, ...FIVE_MISSES]);
   await openRoundSummary(page, { ...game, round: { ...game.round, state: 'abandoned' } });

@@ -11,6 +11,7 @@ import {
 } from '../../../test/captureDriver';
 import { buildGame, playPutts, repeatStroke } from '../../../test/greenBuilders';
 import {
+  openStartingLine,
   pressTestId,
   puttToResult,
   restartApp,
@@ -181,6 +182,32 @@ describe('Green play', () => {
       'Missed by 20 centimetres, short. Tap-in conceded. Round complete: 19 putts.',
     );
     expect(screen.getByTestId('scorecard-total')).toHaveTextContent('19');
+  });
+
+  it('returns to Setup to move the line', async () => {
+    await startPractice();
+
+    await pressButton('Move the line');
+
+    expect(screen.getByText('Your line is set')).toBeOnTheScreen();
+  });
+
+  it('discards a new round that is closed in Setup', async () => {
+    const services = await openStartingLine();
+    await pressButton('Start practice');
+
+    await pressButton('Close');
+
+    expect(await readRecords(services)).toMatchObject({ sessions: [], rounds: [] });
+  });
+
+  it('keeps a resumed round that is closed in Setup', async () => {
+    await openStartingLine(playPutts(buildGame(), repeatStroke(1)));
+    await pressButton('Resume');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('1 of 18 holes · 1 putt')).toBeOnTheScreen();
   });
 
   it('abandons a round that is ended early', async () => {

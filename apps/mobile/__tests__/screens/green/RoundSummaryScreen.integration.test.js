@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { readRecords } from '../../../dev/storedRecords';
-import { pressButton } from '../../../test/captureDriver';
+import { advanceTime, pressButton } from '../../../test/captureDriver';
 import { buildGame, playPutts, repeatStroke } from '../../../test/greenBuilders';
 import { openApp, pressTestId } from '../../../test/greenDriver';
 
@@ -38,6 +38,15 @@ describe('Round summary', () => {
     await pressButton('Tour');
 
     expect(screen.getByLabelText('Strokes gained +9.0')).toBeOnTheScreen();
+  });
+
+  it('opens the replay of a putt', async () => {
+    await openSummary(buildFinishedGame());
+
+    await fireEventAsync.press(screen.getByText('Hole 17 · Putt 1'));
+    await advanceTime(0);
+
+    expect(screen.getByTestId('replay-screen')).toBeOnTheScreen();
   });
 
   it('shares an image and the totals', async () => {

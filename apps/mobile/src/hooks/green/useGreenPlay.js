@@ -6,7 +6,9 @@ import useCapture from '../capture/useCapture';
 import useSpeech from '../capture/useSpeech';
 import useFormatter from '../useFormatter';
 import useAim from './useAim';
-import usePlayback, { useResultTimeout } from './usePlayback';
+import useEmptyRoundCleanup from './useEmptyRoundCleanup';
+import usePlayback from './usePlayback';
+import useResultTimeout from './useResultTimeout';
 import useRound from './useRound';
 import useRoundExit from './useRoundExit';
 
@@ -48,6 +50,8 @@ export default function useGreenPlay(loadedRound, isSheetOpen) {
       }
     },
   });
+
+  useEmptyRoundCleanup(round, capture.hasStarted);
 
   function continueRound() {
     if (nextLie) {

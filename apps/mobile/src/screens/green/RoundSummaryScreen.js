@@ -15,7 +15,8 @@ import Card from '../../design-system/components/Card';
 import ListRow from '../../design-system/components/ListRow';
 import NavigationHeader from '../../design-system/components/NavigationHeader';
 import Screen from '../../design-system/components/Screen';
-import { hasPutts, listLatestStrokes } from '../../domain/green/roundRules';
+import { hasPutts } from '../../domain/green/roundRules';
+import { listRoundStrokes } from '../../domain/green/strokes';
 import { isVirtualGreenRegion } from '../../domain/region';
 import useRoundLauncher from '../../hooks/green/useRoundLauncher';
 import useFormatter from '../../hooks/useFormatter';
@@ -31,7 +32,7 @@ async function loadSummary(records, sessionId, customAim) {
     return null;
   }
   const { round, putts } = loaded;
-  return { round, strokes: listLatestStrokes(round, putts), startedAt: session.startedAt };
+  return { round, strokes: listRoundStrokes(round, putts), startedAt: session.startedAt };
 }
 
 export default function RoundSummaryScreen() {

@@ -1,4 +1,4 @@
-/** Asks whether to end the round or to keep it for later. */
+/** Asks whether to end the round or to keep it for later. It waits while `isMeasuring`. */
 
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import ButtonRow from '../../../design-system/components/ButtonRow';
 import { hasPutts } from '../../../domain/green/roundRules';
 import { roundPropType } from '../propTypes';
 
-function EndRoundSheet({ isOpen, round, onEnd, onLeave, onClose }) {
+function EndRoundSheet({ isOpen, round, isMeasuring, onEnd, onLeave, onClose }) {
   const { t } = useTranslation('green');
   const isResumable = hasPutts(round);
   const closeAndRun = action => () => {
@@ -23,13 +23,19 @@ function EndRoundSheet({ isOpen, round, onEnd, onLeave, onClose }) {
       </AppText>
       <ButtonRow hasEqualWidths>
         {isResumable ? (
-          <Button variant="tonal" label={t('play.leave')} onPress={closeAndRun(onLeave)} />
+          <Button
+            variant="tonal"
+            label={t('play.leave')}
+            isDisabled={isMeasuring}
+            onPress={closeAndRun(onLeave)}
+          />
         ) : (
           <Button variant="tonal" label={t('common:cancel')} onPress={onClose} />
         )}
         <Button
           testID="confirm-end-round"
           label={t(`modes.${round.mode}.end`)}
+          isLoading={isMeasuring}
           onPress={closeAndRun(onEnd)}
         />
       </ButtonRow>
@@ -40,6 +46,7 @@ function EndRoundSheet({ isOpen, round, onEnd, onLeave, onClose }) {
 EndRoundSheet.propTypes = {
   isOpen: PropTypes.bool.isRequired,
   round: roundPropType.isRequired,
+  isMeasuring: PropTypes.bool.isRequired,
   onEnd: PropTypes.func.isRequired,
   onLeave: PropTypes.func.isRequired,
   onClose: PropTypes.func.isRequired,

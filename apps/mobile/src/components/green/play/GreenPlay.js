@@ -4,6 +4,7 @@ import { memo, useState } from 'react';
 import PropTypes from 'prop-types';
 import FocusedStatusBar from '../../../design-system/components/FocusedStatusBar';
 import { spacing } from '../../../design-system/spacing';
+import { isMeasuring } from '../../../domain/capture/captureSelectors';
 import useLeaveGuard from '../../../hooks/capture/useLeaveGuard';
 import useGreenPlay from '../../../hooks/green/useGreenPlay';
 import useLayoutSize from '../../../hooks/useLayoutSize';
@@ -61,6 +62,7 @@ function GreenPlay({ loadedRound }) {
       <EndRoundSheet
         isOpen={openSheet === 'end'}
         round={play.round}
+        isMeasuring={isMeasuring(play.capture)}
         onEnd={play.finishRound}
         onLeave={play.leaveRound}
         onClose={closeSheet}

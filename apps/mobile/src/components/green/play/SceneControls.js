@@ -2,11 +2,17 @@
 
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import Chip from '../../../design-system/components/Chip';
 import IconButton from '../../../design-system/components/IconButton';
+import { spacing } from '../../../design-system/spacing';
 import useFormatter from '../../../hooks/useFormatter';
 import VoiceButton from '../../capture/VoiceButton';
 import { playPropType } from '../propTypes';
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+});
 
 function SceneControls({ play, isIdealLineShown, onToggleIdealLine, onChangeDistance }) {
   const { t } = useTranslation('green');
@@ -31,7 +37,15 @@ function SceneControls({ play, isIdealLineShown, onToggleIdealLine, onChangeDist
       {aim.isCustom && (
         <Chip variant="overlay" icon="locate" label={t('play.resetAim')} onPress={aim.resetAim} />
       )}
-      <VoiceButton variant="overlay" />
+      <View style={styles.row}>
+        <VoiceButton variant="overlay" />
+        <IconButton
+          variant="overlay"
+          icon="scan"
+          label={t('capture:moveLine')}
+          onPress={play.capture.openSetup}
+        />
+      </View>
       {round.mode === 'practice' && (
         <>
           <Chip

@@ -1,22 +1,29 @@
-/** The content of a round's summary: its totals, then its scorecard or its practice putts. */
+/** The content of a round's summary: its totals, its scorecard or map of misses, and its putts. */
 
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Card from '../../../design-system/components/Card';
 import Notice from '../../../design-system/components/Notice';
+import SectionHeader from '../../../design-system/components/SectionHeader';
 import { isHoleComplete } from '../../../domain/green/roundRules';
 import useRoundTotals from '../../../hooks/green/useRoundTotals';
 import { formatRoundProgress } from '../../../i18n/greenText';
 import { roundPropType, strokePropType } from '../propTypes';
 import StatisticsRow from '../StatisticsRow';
-import PracticeDetails from './PracticeDetails';
+import FinishMap from './FinishMap';
 import Scorecard from './Scorecard';
+import StrokeList from './StrokeList';
 import StrokesGainedCard from './StrokesGainedCard';
 
 // The longest totals of each mode fill the card's width at these fractions of the window's.
 const NUMERAL_SIZE_FRACTIONS = { play18: 0.145, practice: 0.115 };
 const MAX_NUMERAL_SIZE = 64;
+const MAP_SIZE = { width: 320, height: 220 };
+
+const styles = StyleSheet.create({
+  map: { alignItems: 'center' },
+});
 
 function RoundOverview({ round, strokes }) {
   const { t } = useTranslation('green');
@@ -39,9 +46,17 @@ function RoundOverview({ round, strokes }) {
           labelColor="onTurfMuted"
         />
       </Card>
-      {isPractice && strokes.length > 0 && <PracticeDetails strokes={strokes} />}
+      {isPractice && strokes.length > 0 && (
+        <>
+          <SectionHeader title={t('summary.misses')} />
+          <Card variant="turf" padding="none" style={styles.map}>
+            <FinishMap strokes={strokes} {...MAP_SIZE} />
+          </Card>
+        </>
+      )}
       {!isPractice && <Scorecard round={round} />}
       {!isPractice && round.holes.some(isHoleComplete) && <StrokesGainedCard round={round} />}
+      {strokes.length > 0 && <StrokeList strokes={strokes} mode={round.mode} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-/** Where a practice round's putts finished, and each putt with a link to its replay. */
+/** A round's putts, newest first, each with a link to its replay. */
 
 import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
@@ -7,34 +7,33 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../design-system/components/AppText';
 import Button from '../../../design-system/components/Button';
-import Card from '../../../design-system/components/Card';
 import ListCard from '../../../design-system/components/ListCard';
 import ListRow from '../../../design-system/components/ListRow';
 import SectionHeader from '../../../design-system/components/SectionHeader';
 import useFormatter from '../../../hooks/useFormatter';
 import { formatLength } from '../../../i18n/greenText';
 import { strokePropType } from '../propTypes';
-import FinishMap from './FinishMap';
 
-const MAP_SIZE = { width: 320, height: 220 };
+const INITIAL_ROW_COUNT = 5;
 const PAGE_SIZE = 30;
 
 const styles = StyleSheet.create({
-  map: { alignItems: 'center' },
   outcome: { maxWidth: '45%' },
 });
 
-function StrokeRow({ stroke: { lie, putt, rollOut } }) {
+function StrokeRow({ stroke, mode }) {
+  const { lie, putt, rollOut } = stroke;
   const { t } = useTranslation('green');
   const formatter = useFormatter();
   const navigation = useNavigation();
   const distance = formatter.formatTargetDistance(lie.distanceM).text;
+  const speed = formatter.formatSpeed(putt.speedMps).text;
   const amount = formatLength(formatter, rollOut.missDistanceM).text;
   return (
     <ListRow
       hasChevron
-      title={t('summary.puttRow', { number: lie.puttNumber, distance })}
-      subtitle={`${formatter.formatSpeed(putt.speedMps).text} · ${formatter.formatAngle(putt.startAngleDeg)}`}
+      title={t(`modes.${mode}.puttRow`, lie)}
+      subtitle={[distance, speed, formatter.formatAngle(putt.startAngleDeg)].join(' · ')}
       trailing={
         <AppText
           variant="label"
@@ -52,24 +51,21 @@ function StrokeRow({ stroke: { lie, putt, rollOut } }) {
 
 StrokeRow.propTypes = {
   stroke: strokePropType.isRequired,
+  mode: PropTypes.string.isRequired,
 };
 
-function PracticeDetails({ strokes }) {
+function StrokeList({ strokes, mode }) {
   const { t } = useTranslation('green');
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   return (
     <>
-      <SectionHeader title={t('summary.misses')} />
-      <Card variant="turf" padding="none" style={styles.map}>
-        <FinishMap strokes={strokes} {...MAP_SIZE} />
-      </Card>
       <SectionHeader title={t('putts')} />
       <ListCard>
         {strokes
           .slice(-rowCount)
           .reverse()
           .map(stroke => (
-            <StrokeRow key={stroke.putt.id} stroke={stroke} />
+            <StrokeRow key={stroke.putt.id} stroke={stroke} mode={mode} />
           ))}
       </ListCard>
       {rowCount < strokes.length && (
@@ -83,8 +79,9 @@ function PracticeDetails({ strokes }) {
   );
 }
 
-PracticeDetails.propTypes = {
+StrokeList.propTypes = {
   strokes: PropTypes.arrayOf(strokePropType).isRequired,
+  mode: PropTypes.string.isRequired,
 };
 
-export default PracticeDetails;
+export default StrokeList;
