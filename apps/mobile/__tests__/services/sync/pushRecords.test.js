@@ -110,3 +110,75 @@ it('uploads the putts of a rejected session once it is corrected', async () => {
 
   expect(server.getRecords(EMAIL).putts).toHaveLength(1);
 });
+
+describe('a record on which the server always fails', () => {
+  const clipBytes = new Uint8Array(1);
+
+  async function recordFailingPutt() {
+    device.setConnectionType('none');
+    const olderPutt = await device.recordPutt({ clipBytes });
+    const failingPutt = await device.recordPutt({ clipBytes });
+    server.queueFault('serverError', { prefix: `PUT /putts/${failingPutt.id}`, count: 100 });
+    device.setConnectionType('wifi');
+    await advanceTime(600_000);
+    return { olderPutt, failingPutt };
+  }
+
+  it('holds back no older putt or clip', async () => {
+    const { olderPutt } = await recordFailingPutt();
+
+    expect(server.getRecords(EMAIL).putts).toMatchObject([
+      { clipRemoteKey: olderPutt.clipLocalUri },
+    ]);
+  });
+
+  it('does not delay a new putt', async () => {
+    await recordFailingPutt();
+
+    const { id } = await device.recordPutt();
+    await waitForSync();
+
+    expect((await device.records.getPutt(id)).synced).toBe(true);
+  });
+
+  it("does not delay the pull of another phone's putt", async () => {
+    await recordFailingPutt();
+
+    const { id } = await (await createSyncedDevice(server)).device.recordPutt();
+    await waitForSync();
+
+    expect(await device.records.getPutt(id)).toMatchObject({ id });
+  });
+
+  it('is reported and retried until the server accepts it', async () => {
+    const { failingPutt } = await recordFailingPutt();
+    expect(device.stores.sync.getState().hasRecordSyncFailed).toBe(true);
+
+    server.clearFaults();
+    await advanceTime(301_000);
+
+    expect(device.stores.sync.getState().hasRecordSyncFailed).toBe(false);
+    expect(await device.records.getPutt(failingPutt.id)).toMatchObject({
+      synced: true,
+      clipRemoteKey: failingPutt.clipLocalUri,
+    });
+  });
+
+  it('holds back its own putts, which the server would reject', async () => {
+    server.queueFault('serverError', { prefix: 'PUT /sessions', count: 100 });
+    await device.recordPutt();
+    await advanceTime(60_000);
+
+    expect(server.listRequests('PUT /putts')).toEqual([]);
+  });
+});
+
+it('sends one request per attempt while the server fails on every record', async () => {
+  server.queueFault('serverError', { prefix: 'PUT', count: 100 });
+  await device.recordPutt();
+  await device.recordPutt();
+  await device.recordPutt();
+  await advanceTime(2100);
+
+  expect(server.listRequests('PUT')).toHaveLength(2);
+});

@@ -71,6 +71,18 @@ it('uploads records while clip uploads fail', async () => {
   expect(server.getRecords(EMAIL).putts).toHaveLength(2);
 });
 
+it('uploads older clips while the newest one always fails', async () => {
+  device.setConnectionType('none');
+  const olderPutt = await device.recordPutt({ clipBytes });
+  const { clipLocalUri } = await device.recordPutt({ clipBytes });
+  server.queueFault('serverError', { prefix: `PUT /clips/${clipLocalUri}`, count: 100 });
+
+  device.setConnectionType('wifi');
+  await advanceTime(3000);
+
+  expect(getServerClip(olderPutt)).toEqual(clipBytes);
+});
+
 it('keeps a clip that exceeds the quota, and uploads it on request later', async () => {
   server.setClipQuota(1);
   const putt = await device.recordPutt({ clipBytes });

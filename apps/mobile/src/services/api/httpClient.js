@@ -19,10 +19,15 @@ export class ApiError extends Error {
   }
 }
 
+/** Returns true for an error reply that the request's own content may have caused. */
+export function isRequestSpecific(error) {
+  const hasReply = error instanceof ApiError && error.status !== null;
+  return hasReply && !RETRIED_CLIENT_STATUSES.includes(error.status);
+}
+
 /** Returns true when the API, and not a proxy, refused a request that it would refuse again. */
 export function isRejection(error) {
-  const isClientError = error instanceof ApiError && error.code !== null && error.status < 500;
-  return isClientError && !RETRIED_CLIENT_STATUSES.includes(error.status);
+  return isRequestSpecific(error) && error.code !== null && error.status < 500;
 }
 
 /** Returns an axios instance whose calls resolve to the response body or reject with ApiError. */

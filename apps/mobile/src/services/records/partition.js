@@ -1,6 +1,6 @@
 /** One owner's records within a transaction. Every write also updates the indexes. */
 
-import { forEachInSeries } from '../iteration';
+import { forEachInSeries, repeatWhile } from '../iteration';
 import { getEntryId, listIndexEntries } from './recordIndexes';
 import { RECORD_SCHEMAS } from './recordSchemas';
 import openSortedIndex from './sortedIndex';
@@ -74,8 +74,18 @@ export default function openPartition(transaction, ownerId) {
       return resolveEntries(type, await openIndex(index).listEntries(since));
     },
 
-    async listNewestRecords(type, index, limit) {
-      return resolveEntries(type, await openIndex(index).listNewestEntries({ limit }));
+    /** Resolves to the newest `limit` records in `index` that satisfy `isIncluded`. */
+    async listNewestRecords(type, index, limit, isIncluded = () => true) {
+      const records = [];
+      let cursor = null;
+      await repeatWhile(async () => {
+        const missingCount = limit - records.length;
+        const entries = await openIndex(index).listNewestEntries({ cursor, limit: missingCount });
+        records.push(...(await resolveEntries(type, entries)).filter(isIncluded));
+        cursor = entries.at(-1);
+        return entries.length === missingCount && records.length < limit;
+      });
+      return records;
     },
   };
 }

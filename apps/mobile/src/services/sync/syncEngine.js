@@ -1,7 +1,8 @@
 /** Schedules one account's background work. Each worker retries on its own. */
 
+import createTaskQueue from '../createTaskQueue';
 import pullChanges from './pullChanges';
-import pushRecords from './pushRecords';
+import { pushDeferredRecords, pushPendingRecords } from './pushRecords';
 import createRetryingWorker from './retryingWorker';
 import transferGuestRecords from './transferGuestRecords';
 import uploadClips from './uploadClips';
@@ -31,6 +32,10 @@ export default function createSyncEngine({
   syncProfile,
   onProgress,
 }) {
+  const deferredTypes = new Map();
+  const failedClipPuttIds = new Set();
+  // A reply that overlapped with the upload of a deletion could restore the deleted record.
+  const enqueueRecordTask = createTaskQueue();
   let hasGuestRecords = true;
   // The revision that the open socket last announced, or null without a socket.
   let serverRevision = null;
@@ -41,20 +46,29 @@ export default function createSyncEngine({
   const clipWorker = createRetryingWorker({
     signal,
     canRun: canUploadClips,
-    runTask: () => uploadClips(context, canUploadClips),
+    runTask: () => uploadClips(context, canUploadClips, failedClipPuttIds),
     onFinish: hasClipSyncFailed => onProgress({ hasClipSyncFailed }),
+  });
+
+  const deferredRecordWorker = createRetryingWorker({
+    signal,
+    canRun: () => isConnected() && deferredTypes.size > 0,
+    runTask: () => enqueueRecordTask(() => pushDeferredRecords(context, deferredTypes)),
+    // eslint-disable-next-line no-use-before-define -- each of the two workers starts the other
+    onFinish: () => recordWorker.requestRun(),
   });
 
   const recordWorker = createRetryingWorker({
     signal,
     canRun: () => isConnected() && !hasGuestRecords,
     async runTask() {
-      await pushRecords(context);
-      await pullChanges(context, serverRevision);
+      await enqueueRecordTask(() => pushPendingRecords(context, deferredTypes));
+      deferredRecordWorker.requestRun();
+      await enqueueRecordTask(() => pullChanges(context, serverRevision));
       onProgress({ lastSyncedAt: Date.now() });
       clipWorker.requestRun();
     },
-    onFinish: hasRecordSyncFailed => onProgress({ hasRecordSyncFailed }),
+    onFinish: hasFailed => onProgress({ hasRecordSyncFailed: hasFailed || deferredTypes.size > 0 }),
   });
 
   const guestWorker = createRetryingWorker({
@@ -97,7 +111,7 @@ export default function createSyncEngine({
       serverRevision = null;
       socketController.abort();
       [guestWorker, profileWorker, recordWorker, socketWorker].forEach(worker => worker.runNow());
-      clipWorker.resetBackoff();
+      [deferredRecordWorker, clipWorker].forEach(worker => worker.resetBackoff());
     },
   };
 }

@@ -42,21 +42,33 @@ async function uploadClip(context, key, canContinue) {
   return status.isComplete ? { clipRemoteKey: key } : {};
 }
 
+/** Prefers the newest clip that has not failed. The server needs a putt before its clip. */
+async function findNextPutt(partition, failedPuttIds) {
+  const isReady = ({ id, synced }) => synced && !failedPuttIds.has(id);
+  const [putt] = await partition.listNewestRecords('putt', getPendingIndex('clip'), 1, isReady);
+  if (putt || failedPuttIds.size === 0) {
+    return putt;
+  }
+  failedPuttIds.clear();
+  return findNextPutt(partition, failedPuttIds);
+}
+
 /**
  * @param {import('./syncEngine').SyncContext} context
  * @param {() => boolean} canContinue Checked after each chunk.
+ * @param {Set<string>} failedPuttIds Kept between calls, so that a failing clip blocks no other.
  */
-export default function uploadClips(context, canContinue) {
+export default function uploadClips(context, canContinue, failedPuttIds) {
   const { runTransaction, notifyChange } = context;
   return repeatWhile(async () => {
-    const [putt] = await runTransaction(partition =>
-      partition.listNewestRecords('putt', getPendingIndex('clip'), 1),
-    );
-    // The server needs the putt first; its upload starts this task again.
-    if (!putt?.synced) {
+    const putt = await runTransaction(partition => findNextPutt(partition, failedPuttIds));
+    if (!putt) {
       return false;
     }
-    const changes = await uploadClip(context, getClipName(putt.id), canContinue);
+    const changes = await uploadClip(context, getClipName(putt.id), canContinue).catch(error => {
+      failedPuttIds.add(putt.id);
+      throw error;
+    });
     await runTransaction(partition => setLocalFields(partition, 'putt', putt.id, changes));
     notifyChange();
     return canContinue();
