@@ -36,6 +36,14 @@ describe('saving', () => {
     });
   });
 
+  it('ends a session at its start when the clock has moved back', async () => {
+    const { records, session } = await createWithSession();
+
+    expect(
+      await records.updateSession(session.id, { endedAt: '2001-01-01T00:00:00.000Z' }),
+    ).toMatchObject({ endedAt: session.startedAt });
+  });
+
   it('keeps every one of many concurrent saves', async () => {
     const { records, sessionId } = await createWithSession();
     const putts = [1, 2, 3, 4, 5].map(index => buildPutt({ sessionId, index }));

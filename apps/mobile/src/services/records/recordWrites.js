@@ -10,6 +10,12 @@ function createUpdatedAt(storedRecord) {
   return new Date(Math.max(Date.now(), minTimeMs)).toISOString();
 }
 
+/** The server rejects an end before the start, which a clock that moved back would cause. */
+function getSessionFields({ startedAt, endedAt }, ownerId) {
+  const endsBeforeStart = Date.parse(endedAt) < Date.parse(startedAt);
+  return { userId: toUserId(ownerId), ...(endsBeforeStart && { endedAt: startedAt }) };
+}
+
 /** Stores the user's edit as pending. Rejects a putt or round whose session is not stored. */
 export async function saveRecord(partition, type, fields) {
   const { ownerId } = partition;
@@ -20,7 +26,7 @@ export async function saveRecord(partition, type, fields) {
   const { syncError, ...record } = { ...storedRecord, ...fields };
   return partition.putRecord(type, {
     ...record,
-    ...(type === 'session' && { userId: toUserId(ownerId) }),
+    ...(type === 'session' && getSessionFields(record, ownerId)),
     updatedAt: createUpdatedAt(storedRecord),
     synced: false,
   });
