@@ -103,6 +103,8 @@ describe('an account deleted on another phone', () => {
   async function deleteAccountElsewhere(writeCountBeforeCrash = Infinity) {
     const { server, device } = await createSyncedDevice();
     const { sessionId } = await device.recordPutt({ clipBytes });
+    await device.updateSettings({ theme: 'dark', surfaceName: "Mina's mat" });
+    await device.services.sharing.shareTextFile({ text: 'putts' });
     const { device: otherDevice } = await createSyncedDevice(server);
     device.process.killAfterWrites(writeCountBeforeCrash);
     await otherDevice.api.deleteAccount();
@@ -110,10 +112,12 @@ describe('an account deleted on another phone', () => {
     return { device, sessionId };
   }
 
-  async function expectNoData({ services }) {
+  async function expectNoData({ services, stores }) {
     const keys = await services.keyValueStorage.getAllKeys();
     expect(keys.filter(key => key !== 'v1/settings')).toEqual(['v1/account']);
     expect(await services.files.listClips()).toEqual([]);
+    expect(services.sharing.controls.shares).toEqual([]);
+    expect(stores.settings.getState()).toMatchObject({ theme: 'dark', surfaceName: null });
   }
 
   it.each([1, 2, 5])('is erased although the app crashed after %i writes', async writeCount => {

@@ -48,6 +48,9 @@ export function createFakeSharing({ captureView = async () => null, onShare = ()
   return {
     shareFile: recordShare,
     shareTextFile: recordShare,
+    async deleteExports() {
+      shares.length = 0;
+    },
     async shareViewImage({ viewRef, widthPx, heightPx, fileName, message }) {
       const uri = await captureView(viewRef.current, { widthPx, heightPx });
       await recordShare({ uri, fileName, mimeType: 'image/png', message });

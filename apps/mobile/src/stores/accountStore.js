@@ -12,9 +12,15 @@ import { erasePartition } from '../services/records/eraseRecords';
 import transferGuestRecords from '../services/sync/transferGuestRecords';
 
 export default function createAccountStore({ adapters, authApi, database, settings }) {
-  const { files, keyValueStorage, tokenStorage } = adapters;
+  const { files, keyValueStorage, sharing, tokenStorage } = adapters;
   const { updateSettings } = settings.getState();
   const enqueueTransition = createTaskQueue();
+
+  /** Erases the user's data that is not in a record: surface names, and the last shared file. */
+  async function eraseAuxiliaryData() {
+    await updateSettings({ surfaces: undefined, surfaceName: undefined });
+    await sharing.deleteExports();
+  }
 
   return createStore((set, get) => {
     async function saveState(changes) {
@@ -27,6 +33,7 @@ export default function createAccountStore({ adapters, authApi, database, settin
       const { erasingOwnerId } = get();
       if (erasingOwnerId) {
         await erasePartition({ database, files }, erasingOwnerId)
+          .then(eraseAuxiliaryData)
           .then(() => saveState({ erasingOwnerId: null }))
           .catch(() => {});
       }
@@ -47,6 +54,7 @@ export default function createAccountStore({ adapters, authApi, database, settin
     return {
       ...SIGNED_OUT_STATE,
       signOutReason: null,
+      eraseAuxiliaryData,
 
       async loadAccount() {
         set(await loadAccountState(keyValueStorage));

@@ -72,7 +72,9 @@ export default function createRuntime(adapters) {
 
     /** Reads what the first screen needs. Rejects when storage cannot be read. */
     async loadState() {
-      await Promise.all([settings.getState().loadSettings(), account.getState().loadAccount()]);
+      // Loading the account can finish an erasure, which changes the settings.
+      await settings.getState().loadSettings();
+      await account.getState().loadAccount();
     },
 
     /** Starts background work, and returns the function that stops it. */

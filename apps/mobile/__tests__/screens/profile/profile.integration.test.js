@@ -81,6 +81,16 @@ it("deletes a guest's records and clips", async () => {
   expect(await services.files.listClips()).toEqual([]);
 });
 
+it("deletes the last export with a guest's data", async () => {
+  const { services } = await renderProfile({ isSignedIn: false });
+  await pressText('Export my data');
+
+  await pressText('Delete my data');
+  await pressText('Delete');
+
+  expect(services.sharing.controls.shares).toEqual([]);
+});
+
 it('erases an account from the phone only once the server has deleted it', async () => {
   const { server, services } = await renderProfile();
   await setConnectionType(services, 'none');

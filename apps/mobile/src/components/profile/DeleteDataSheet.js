@@ -6,14 +6,12 @@ import { useServices } from '../../context/RuntimeContext';
 import ConfirmSheet from '../../design-system/components/ConfirmSheet';
 import useAccount from '../../hooks/useAccount';
 import useAsyncAction from '../../hooks/useAsyncAction';
-import useSettings from '../../hooks/useSettings';
 import useToast from '../../hooks/useToast';
 
 function DeleteDataSheet({ onClose }) {
   const { t } = useTranslation('profile');
   const { api, records } = useServices();
-  const { user, signOut } = useAccount();
-  const updateSettings = useSettings(settings => settings.updateSettings);
+  const { user, signOut, eraseAuxiliaryData } = useAccount();
   const showToast = useToast();
   const keyPrefix = user ? 'deleteAccount' : 'deleteGuestData';
 
@@ -23,11 +21,10 @@ function DeleteDataSheet({ onClose }) {
       await signOut({ userId: user.id, reason: 'account_deleted' });
     } else {
       await records.eraseGuestRecords();
+      await eraseAuxiliaryData();
       onClose();
       showToast({ message: t('deleteGuestData.done') });
     }
-    // These are the only settings that hold the user's own text.
-    await updateSettings({ surfaces: undefined, surfaceName: undefined });
   });
 
   return (
