@@ -10,8 +10,11 @@ export function selectIsPremium(state) {
   return state.entitlement.active || state.isGrantedByServer;
 }
 
-/** @param {{billing: import('../services/billingService').BillingService}} services */
-export default function createPremiumStore({ billing }) {
+/**
+ * @param {object} services
+ * @param {import('../services/billingService').BillingService} services.billing
+ */
+export default function createPremiumStore({ billing, lifecycle }) {
   let expiryTimer;
 
   return createStore(set => {
@@ -50,12 +53,14 @@ export default function createPremiumStore({ billing }) {
 
       /** Follows the store's entitlement until the returned function is called. */
       watchEntitlement() {
-        requestEntitlement(() => billing.getEntitlement());
-        const removeListener = billing.addEntitlementListener(applyEntitlement);
-        return () => {
-          removeListener();
-          clearTimeout(expiryTimer);
-        };
+        const refreshEntitlement = () => requestEntitlement(() => billing.getEntitlement());
+        refreshEntitlement();
+        const stopFunctions = [
+          billing.addEntitlementListener(applyEntitlement),
+          lifecycle.addForegroundListener(refreshEntitlement),
+          () => clearTimeout(expiryTimer),
+        ];
+        return () => stopFunctions.forEach(stopListener => stopListener());
       },
     };
   });

@@ -8,8 +8,7 @@ jest.useFakeTimers();
 
 const pressText = async text => fireEventAsync.press(await screen.findByText(text));
 
-async function openSheet(outcome) {
-  const services = createFakeServices();
+async function openSheet(outcome, services = createFakeServices()) {
   services.billing.controls.setOutcome(outcome);
   await renderWithProviders(
     <>
@@ -26,7 +25,21 @@ describe('PremiumSheet', () => {
   it("derives the yearly saving from the store's prices", async () => {
     await openSheet('grant');
 
-    expect(screen.getByText('$2.50 a month · 50% off')).toBeOnTheScreen();
+    expect(screen.getByText('$2.50 a month')).toBeOnTheScreen();
+    expect(screen.getByText('50% off')).toBeOnTheScreen();
+  });
+
+  it('claims no saving for a year that costs more than twelve months', async () => {
+    const services = createFakeServices();
+    services.billing.getProducts = async () => [
+      { id: 'yearly', period: 'year', price: 15, currency: 'USD' },
+      { id: 'monthly', period: 'month', price: 1, currency: 'USD' },
+    ];
+
+    await openSheet('grant', services);
+
+    expect(screen.getByText('Billed yearly')).toBeOnTheScreen();
+    expect(screen.queryByText(/% off/)).toBeNull();
   });
 
   it('offers the price of the selected plan', async () => {

@@ -10,11 +10,12 @@ import MetricValue from '../../design-system/components/MetricValue';
 import RadioCard from '../../design-system/components/RadioCard';
 import { spacing } from '../../design-system/spacing';
 
-const MONTHS_PER_YEAR = 12;
+const MONTH_COUNTS = { year: 12, month: 1 };
 
 const styles = StyleSheet.create({
   picker: { gap: spacing.dense },
   plans: { flexDirection: 'row', gap: spacing.sm },
+  billing: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });
 
 function PlanPicker({ products, isPurchasing, onPurchase }) {
@@ -25,15 +26,26 @@ function PlanPicker({ products, isPurchasing, onPurchase }) {
   const formatPrice = ({ price, currency }) =>
     new Intl.NumberFormat(i18n.language, { style: 'currency', currency }).format(price);
 
-  function describeBilling({ period, price, currency }) {
-    if (period === 'month' || !monthlyProduct) {
-      return t(`plans.${period}.billing`);
-    }
-    const monthlyPrice = price / MONTHS_PER_YEAR;
-    return t('plans.year.saving', {
-      price: formatPrice({ price: monthlyPrice, currency }),
-      percent: Math.round(100 * (1 - monthlyPrice / monthlyProduct.price)),
-    });
+  function renderBilling({ period, price, currency }) {
+    const monthlyPrice = price / MONTH_COUNTS[period];
+    const savingPct = monthlyProduct
+      ? Math.round(100 * (1 - monthlyPrice / monthlyProduct.price))
+      : 0;
+    const hasSaving = savingPct > 0;
+    return (
+      <View style={styles.billing}>
+        <AppText variant="caption" color="textSecondary">
+          {hasSaving
+            ? t('plans.monthlyPrice', { price: formatPrice({ price: monthlyPrice, currency }) })
+            : t(`plans.${period}.billing`)}
+        </AppText>
+        {hasSaving && (
+          <AppText variant="captionStrong" color="success">
+            {t('plans.saving', { percent: savingPct })}
+          </AppText>
+        )}
+      </View>
+    );
   }
 
   return (
@@ -46,10 +58,8 @@ function PlanPicker({ products, isPurchasing, onPurchase }) {
             isSelected={product === selectedProduct}
             onPress={() => setSelectedProduct(product)}
           >
-            <MetricValue value={formatPrice(product)} />
-            <AppText variant="caption" color="textSecondary">
-              {describeBilling(product)}
-            </AppText>
+            <MetricValue size={26} value={formatPrice(product)} />
+            {renderBilling(product)}
           </RadioCard>
         ))}
       </View>

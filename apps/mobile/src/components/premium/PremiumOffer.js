@@ -10,6 +10,8 @@ import ListRow from '../../design-system/components/ListRow';
 import Notice from '../../design-system/components/Notice';
 import SkeletonLoader from '../../design-system/components/SkeletonLoader';
 import { spacing } from '../../design-system/spacing';
+import useIsShortScreen from '../../hooks/capture/useIsShortScreen';
+import useIsLargeText from '../../hooks/useIsLargeText';
 import usePremiumOffer from '../../hooks/usePremiumOffer';
 import PlanPicker from './PlanPicker';
 import PremiumIllustration from './PremiumIllustration';
@@ -29,10 +31,14 @@ const styles = StyleSheet.create({
 function PremiumOffer({ onOpenDocument }) {
   const { t } = useTranslation('premium');
   const offer = usePremiumOffer();
+  const isShortScreen = useIsShortScreen();
+  const isLargeText = useIsLargeText();
+  // Otherwise the illustration would push the prices out of view.
+  const hasIllustration = !isShortScreen && !isLargeText;
 
   return (
     <>
-      <PremiumIllustration />
+      {hasIllustration && <PremiumIllustration />}
       <View>
         {Object.entries(BENEFIT_ICONS).map(([benefit, icon]) => (
           <ListRow
