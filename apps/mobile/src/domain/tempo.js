@@ -1,5 +1,6 @@
 /** The timing of a tempo preset. One beat spans start to impact, and the ratio divides it. */
 
+import clamp from './clamp';
 import { TEMPO_RANGE_BPM } from './settings';
 
 /** @typedef {{bpm: number, ratio: '2:1' | '3:1'}} TempoPreset */
@@ -32,22 +33,11 @@ export function listTempoTicks(preset) {
   ];
 }
 
-/** Returns the mean backstroke and forward time of the putts that have both, or null. */
-export function computeMeanTempo(putts) {
-  const timedPutts = putts.filter(putt => putt.backstrokeMs && putt.forwardMs);
-  if (timedPutts.length === 0) {
-    return null;
-  }
-  const computeMeanOf = field =>
-    timedPutts.reduce((sum, putt) => sum + putt[field], 0) / timedPutts.length;
-  return { backstrokeMs: computeMeanOf('backstrokeMs'), forwardMs: computeMeanOf('forwardMs') };
-}
-
 /** @returns {TempoPreset} */
 export function findNearestPreset({ backstrokeMs, forwardMs }) {
   const bpm = Math.round(MS_PER_MINUTE / (backstrokeMs + forwardMs));
   return {
-    bpm: Math.min(Math.max(bpm, TEMPO_RANGE_BPM.min), TEMPO_RANGE_BPM.max),
+    bpm: clamp(bpm, TEMPO_RANGE_BPM.min, TEMPO_RANGE_BPM.max),
     ratio: backstrokeMs / forwardMs < RATIO_MIDPOINT ? '2:1' : '3:1',
   };
 }

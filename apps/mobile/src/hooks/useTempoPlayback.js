@@ -26,7 +26,7 @@ export default function useTempoPlayback({ isPlaying, isMuted = false, onTick, o
     let isCancelled = false;
     loadTempoPlayback(audio, { bpm, ratio }).then(
       playback => (isCancelled ? playback.stopPlayback() : startPlayback(playback)),
-      reportError,
+      error => isCancelled || reportError(error),
     );
     return () => {
       isCancelled = true;

@@ -24,6 +24,11 @@ export function formatSignedNumber(number, fractionDigits) {
   return formatNumber(number, fractionDigits, '+');
 }
 
+/** Formats a measured ratio of backstroke time to forward time. */
+export function formatTempoRatio(ratio) {
+  return `${formatNumber(ratio, 1)} : 1`;
+}
+
 export default function createFormatter({ t, language, units }) {
   /** @returns {{value: string, unit: string, unitName: string, text: string}} */
   function formatQuantity(storedValue, quantity, fractionDigits) {

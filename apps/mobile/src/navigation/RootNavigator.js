@@ -17,7 +17,6 @@ import ReplayScreen from '../screens/review/ReplayScreen';
 import SessionSummaryScreen from '../screens/review/SessionSummaryScreen';
 import { STACK_NAVIGATOR_PROPS } from './stackOptions';
 import TabNavigator from './TabNavigator';
-import useInitialRouteName from './useInitialRouteName';
 
 // These screens have horizontal drags of their own, which the back swipe would intercept.
 const FULL_SCREEN_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false };
@@ -42,9 +41,10 @@ function createNavigationTheme({ isDark, colors }) {
 export default function RootNavigator() {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
-  const initialRouteName = useInitialRouteName();
   // A change of account discards every screen, so that none shows or writes another's records.
   const userId = useAccount(account => account.user?.id);
+  const isGuest = useAccount(account => account.isGuest);
+  const initialRouteName = userId || isGuest ? 'Tabs' : 'SignIn';
 
   return (
     <NavigationContainer key={userId} theme={navigationTheme}>

@@ -1,15 +1,12 @@
 /** Reads and writes the settings that the user has chosen on this phone. */
 
-const SETTINGS_KEY = 'v1/settings';
+import { z } from 'zod';
+import { parseJson } from './records/recordSchemas';
+import { SETTINGS_KEY } from './records/storageKeys';
 
 /** Resolves to the stored choices; corrupt JSON counts as none. Rejects when the read fails. */
 export async function loadSettingChoices(keyValueStorage) {
-  const json = await keyValueStorage.getItem(SETTINGS_KEY);
-  try {
-    return { ...JSON.parse(json) };
-  } catch {
-    return {};
-  }
+  return parseJson(await keyValueStorage.getItem(SETTINGS_KEY), z.object({})) ?? {};
 }
 
 export function saveSettingChoices(keyValueStorage, choices) {

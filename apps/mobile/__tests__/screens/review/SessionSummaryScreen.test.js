@@ -12,9 +12,12 @@ const PUTTS = [
   { speedMps: 2.1, startAngleDeg: 2 },
 ];
 
-async function renderSummary({ putts = PUTTS, note = '', settings } = {}) {
+async function renderSummary({ putts = PUTTS, settings, ...sessionFields } = {}) {
   const services = createFakeServices();
-  const session = buildSession({ note, startedAt: new Date(2024, 4, 8, 9).toISOString() });
+  const session = buildSession({
+    ...sessionFields,
+    startedAt: new Date(2024, 4, 8, 9).toISOString(),
+  });
   await seedRecords(services, {
     sessions: [session],
     putts: putts.map((putt, index) =>
@@ -70,6 +73,12 @@ describe('statistics', () => {
     await renderSummary({ putts, settings: { units: 'imperial' } });
 
     expect(screen.getByText('8 May 2024 · 2 putts · 5.0–10.0 ft')).toBeOnTheScreen();
+  });
+
+  it('shows no target distance for a Ladder drill', async () => {
+    await renderSummary({ drillType: 'ladder', drillScore: 2 });
+
+    expect(screen.getByText('8 May 2024 · 3 putts')).toBeOnTheScreen();
   });
 
   it('has nothing to share when every putt failed', async () => {
@@ -198,6 +207,19 @@ describe('sharing', () => {
       'Offline: 7.9 cm right (± 2.6)',
       'Measured with Holeward',
     ]);
+  });
+
+  it("leads the card and the text with a drill's score", async () => {
+    const { services } = await renderSummary({ drillType: 'gate', drillScore: 2 });
+
+    await pressButton('Share');
+
+    expect(
+      screen.getByText('Gate drill: 2 of 10', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+    expect(services.sharing.controls.shares[0].message).toMatch(
+      /^Gate drill: 2 of 10\n3 putts from/,
+    );
   });
 
   it('reports a share sheet that fails to open', async () => {

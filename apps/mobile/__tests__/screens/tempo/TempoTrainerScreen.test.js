@@ -75,7 +75,7 @@ describe('TempoTrainerScreen', () => {
     await seedRecords(services, { sessions: [session], putts: [putt] });
     await renderScreen(services);
 
-    await pressLabel('Use 63 · 3:1');
+    await pressLabel('Use 63 bpm · 3:1');
 
     expect(screen.getByTestId('tempo-bpm')).toHaveTextContent('63 bpm');
     expect(screen.getByLabelText('3:1')).toBeChecked();

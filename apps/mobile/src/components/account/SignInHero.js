@@ -2,19 +2,19 @@
 
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OverlayTheme } from '../../context/ThemeContext';
+import AppIcon from '../../design-system/components/AppIcon';
 import AppText from '../../design-system/components/AppText';
 import FocusedStatusBar from '../../design-system/components/FocusedStatusBar';
 import IconButton from '../../design-system/components/IconButton';
 import { radii, sizes, spacing } from '../../design-system/spacing';
-import AppIcon from './AppIcon';
+import useIsShortScreen from '../../hooks/capture/useIsShortScreen';
 import DuskScene from './DuskScene';
 
 // Keeps the text above the bright horizon.
 const MIN_SCENE_HEIGHT = 148;
-const MIN_TALL_WINDOW_HEIGHT = 760;
 
 const styles = StyleSheet.create({
   hero: {
@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
 function SignInHero({ onClose = undefined }) {
   const { t } = useTranslation('account');
   const { top } = useSafeAreaInsets();
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isTall = !useIsShortScreen();
   return (
     <OverlayTheme>
       <View style={[styles.hero, { paddingTop: top + spacing.sm }]}>

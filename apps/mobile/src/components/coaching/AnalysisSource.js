@@ -5,7 +5,7 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import Button from '../../design-system/components/Button';
 import Card from '../../design-system/components/Card';
-import ListRow from '../../design-system/components/ListRow';
+import ControlRow from '../../design-system/components/ControlRow';
 import useAsyncAction from '../../hooks/useAsyncAction';
 import SourceIcon from './SourceIcon';
 
@@ -20,12 +20,13 @@ function AnalysisSource({ fallbackReason = null, onRetry }) {
 
   return (
     <Card variant="overlay" padding="dense" testID="analysis-source">
-      <ListRow
+      <ControlRow
         leading={<SourceIcon isRuleBased={Boolean(fallbackReason)} />}
         title={t(fallbackReason ? 'source.rules' : 'source.model')}
         subtitle={t(`source.explanation.${fallbackReason ?? 'model'}`)}
-        trailing={buttonProps && <Button variant="text" {...buttonProps} />}
-      />
+      >
+        {buttonProps && <Button isCompact variant="tonal" {...buttonProps} />}
+      </ControlRow>
     </Card>
   );
 }

@@ -49,7 +49,7 @@ function BandMisses({ profile }) {
           <View style={styles.line}>
             {segments.map(({ side, sideCount, color }) => (
               <AppText key={side} variant="captionStrong" color={color}>
-                {t(`misses.${side}`, { sideCount })}
+                {t(`session:sideCount.${side}`, { puttCount: sideCount })}
               </AppText>
             ))}
           </View>

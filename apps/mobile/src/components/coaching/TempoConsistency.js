@@ -7,7 +7,7 @@ import Card from '../../design-system/components/Card';
 import MetricValue from '../../design-system/components/MetricValue';
 import { spacing } from '../../design-system/spacing';
 import { MIN_EVIDENCE_PUTT_COUNT } from '../../domain/coachingRules';
-import { formatNumber } from '../../i18n/createFormatter';
+import { formatNumber, formatTempoRatio } from '../../i18n/createFormatter';
 import { profilePropType } from './propTypes';
 
 const styles = StyleSheet.create({
@@ -41,7 +41,7 @@ function TempoConsistency({ profile }) {
       </AppText>
       {missingCount <= 0 && (
         <View style={styles.figures}>
-          {renderFigure(`${formatNumber(meanTempoRatio, 1)}:1`, t('tempo.mean'))}
+          {renderFigure(formatTempoRatio(meanTempoRatio), t('tempo.mean'))}
           {renderFigure(`±${formatNumber(tempoRatioSd, 2)}`, t('tempo.spread'))}
         </View>
       )}

@@ -22,7 +22,7 @@ function Avatar({ email = undefined }) {
   return (
     <View aria-hidden style={styles.circle}>
       {email ? (
-        <AppText variant="title2" color="turf800">
+        <AppText variant="title2" color="turf800" allowFontScaling={false}>
           {email[0].toUpperCase()}
         </AppText>
       ) : (

@@ -14,7 +14,7 @@ import ClipStorageSheet from './ClipStorageSheet';
 
 function ClipsCard({ isSignedIn }) {
   const { t } = useTranslation('profile');
-  const { data: usage } = useRecordQuery(useServices().clips.getClipUsage);
+  const { data: usage, status, reload } = useRecordQuery(useServices().clips.getClipUsage);
   const { isClipUploadWifiOnly, updateSettings } = useSettings();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -27,7 +27,8 @@ function ClipsCard({ isSignedIn }) {
           icon="videocam-outline"
           title={t('clips.title')}
           value={usage && formatFileSize(usage.uploaded.sizeBytes + usage.localOnly.sizeBytes)}
-          onPress={() => setIsSheetOpen(true)}
+          subtitle={status === 'error' ? t('clips.loadError') : undefined}
+          onPress={status === 'error' ? reload : () => setIsSheetOpen(true)}
         />
         {isSignedIn && (
           <SwitchRow

@@ -5,7 +5,7 @@
 
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../design-system/components/AppText';
 import Card from '../../design-system/components/Card';
 import DirectionLabel from '../../design-system/components/DirectionLabel';
@@ -13,12 +13,12 @@ import MetricValue from '../../design-system/components/MetricValue';
 import { spacing } from '../../design-system/spacing';
 import { FREE_WINDOW_DAYS } from '../../domain/trends';
 import useFormatter from '../../hooks/useFormatter';
+import useIsLargeText from '../../hooks/useIsLargeText';
 import { datePropType, dayPropType, metricPropType } from './propTypes';
 import TrendChange from './TrendChange';
 import TrendChart from './TrendChart';
 import { getSide, getSideColor, isDisplayedAsZero } from './trendMetrics';
 
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.2;
 const MISSING_HEADLINE = { value: '–', unit: '' };
 
 const styles = StyleSheet.create({
@@ -44,10 +44,9 @@ const stackedStyles = StyleSheet.create({
 function TrendCard({ metric, dates, days, selectedDay, onSelectDay, footnote = undefined }) {
   const { t } = useTranslation('progress');
   const formatter = useFormatter();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const isWeek = dates.length === FREE_WINDOW_DAYS;
-  const layoutStyles =
-    isWeek && fontScale <= MAX_SIDE_BY_SIDE_FONT_SCALE ? sideBySideStyles : stackedStyles;
+  const layoutStyles = isWeek && !isLargeText ? sideBySideStyles : stackedStyles;
 
   const value = selectedDay[metric.field];
   const title = t(`trends.${metric.field}.title`);

@@ -2,7 +2,6 @@
 
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import Card from '../../design-system/components/Card';
 import useTrends from '../../hooks/progress/useTrends';
 import useFormatter from '../../hooks/useFormatter';
 import { puttsPropType } from '../review/propTypes';
@@ -23,11 +22,7 @@ function TrendSection({ putts, dates }) {
   );
 
   if (days.length === 0) {
-    return (
-      <Card padding="none">
-        <NoSessionsState message={t('empty.windowMessage', { dayCount: dates.length })} />
-      </Card>
-    );
+    return <NoSessionsState message={t('empty.windowMessage', { dayCount: dates.length })} />;
   }
 
   const cardProps = { dates, days, selectedDay, onSelectDay: selectDay };

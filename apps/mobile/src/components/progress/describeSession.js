@@ -3,8 +3,8 @@ import { summarizeRound, summarizeStrokes } from '../../domain/green/roundStatis
 import { getMissSide } from '../../domain/puttMetrics';
 import { summarizePutts } from '../../domain/statistics';
 import { formatNumber } from '../../i18n/createFormatter';
-import { formatScoreUnit } from '../../i18n/drillText';
-import formatTargetRange from '../../i18n/formatTargetRange';
+import formatDrillScore from '../../i18n/formatDrillScore';
+import formatSessionTarget from '../../i18n/formatSessionTarget';
 
 function describeGreenSession({ round, putts }, { t }) {
   // A session can arrive from the server before its round.
@@ -26,19 +26,20 @@ function describeGreenSession({ round, putts }, { t }) {
 }
 
 function describeCameraSession({ session, putts }, { t, formatter }) {
-  const { startedAt, drillType, drillScore } = session;
-  const { puttCount, offlineCm, targetDistanceRangeM } = summarizePutts(putts);
+  const { startedAt, drillType } = session;
+  const summary = summarizePutts(putts);
+  const { puttCount, offlineCm } = summary;
   const facts = [
     drillType ? t(`drills:${drillType}.title`) : formatter.formatDate(startedAt, 'time'),
     t('common:puttCount', { count: puttCount }),
-  ];
+    formatSessionTarget(session, summary, formatter),
+  ].filter(Boolean);
   if (puttCount === 0) {
     return { facts };
   }
-  facts.push(formatTargetRange(targetDistanceRangeM, formatter));
-  if (drillType && Number.isInteger(drillScore)) {
-    const translateDrillText = (key, values) => t(`drills:${key}`, values);
-    return { facts, score: `${drillScore} ${formatScoreUnit(translateDrillText, drillType)}` };
+  const score = formatDrillScore(session, t);
+  if (score) {
+    return { facts, score };
   }
   const amount = formatter.formatOffset(offlineCm.mean).text;
   return { facts, meanMiss: { side: getMissSide(offlineCm.mean), amount } };

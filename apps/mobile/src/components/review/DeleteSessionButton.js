@@ -6,43 +6,39 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/RuntimeContext';
 import ConfirmSheet from '../../design-system/components/ConfirmSheet';
 import IconButton from '../../design-system/components/IconButton';
+import useAsyncAction from '../../hooks/useAsyncAction';
 import useToast from '../../hooks/useToast';
 
 function DeleteSessionButton({ sessionId, onDeleted }) {
   const { t } = useTranslation('session');
   const { records } = useServices();
   const showToast = useToast();
-  const [step, setStep] = useState('closed');
+  const [isConfirming, setIsConfirming] = useState(false);
 
-  const deleteSession = async () => {
-    setStep('deleting');
-    try {
-      await records.deleteSession(sessionId);
-    } catch {
-      setStep('error');
-      return;
-    }
+  const deletion = useAsyncAction(async () => {
+    await records.deleteSession(sessionId);
     showToast({ message: t('delete.done') });
     onDeleted();
+  });
+
+  const openConfirmation = () => {
+    deletion.clearError();
+    setIsConfirming(true);
   };
 
   return (
     <>
-      <IconButton
-        icon="trash-outline"
-        label={t('delete.action')}
-        onPress={() => setStep('confirming')}
-      />
+      <IconButton icon="trash-outline" label={t('delete.action')} onPress={openConfirmation} />
       <ConfirmSheet
         isDestructive
-        isOpen={step !== 'closed'}
-        isLoading={step === 'deleting'}
+        isOpen={isConfirming}
+        isLoading={deletion.isRunning}
         title={t('delete.title')}
         message={t('delete.message')}
         confirmLabel={t('common:delete')}
-        error={step === 'error' ? t('delete.error') : undefined}
-        onConfirm={deleteSession}
-        onCancel={() => setStep('closed')}
+        error={deletion.error ? t('delete.error') : undefined}
+        onConfirm={deletion.runAction}
+        onCancel={() => setIsConfirming(false)}
       />
     </>
   );

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Card from '../../design-system/components/Card';
 import { spacing } from '../../design-system/spacing';
 import useFormatter from '../../hooks/useFormatter';
-import { formatNumber } from '../../i18n/createFormatter';
+import { formatTempoRatio } from '../../i18n/createFormatter';
 import { summaryPropType } from './propTypes';
 import SessionFigure from './SessionFigure';
 
@@ -19,7 +19,7 @@ function formatTempo(tempo, t) {
     return { value: '–', caption: t('tempo.notMeasured') };
   }
   return {
-    value: `${formatNumber(tempo.ratio, 1)} : 1`,
+    value: formatTempoRatio(tempo.ratio),
     caption: t('tempo.times', {
       backstrokeMs: Math.round(tempo.backstrokeMs.mean),
       forwardMs: Math.round(tempo.forwardMs.mean),

@@ -1,6 +1,6 @@
 /**
  * The target line and the ball's path over a clip. The start line is dotted, and a solid trace
- * follows the ball along its tracked part; without `playback` the trace is complete.
+ * follows the ball along its tracked part.
  */
 
 import { useTranslation } from 'react-i18next';
@@ -48,7 +48,7 @@ AnimatedTrace.propTypes = {
   playback: playbackPropType.isRequired,
 };
 
-function ReplayOverlay({ ballPoints, targetPoints, playback = undefined }) {
+function ReplayOverlay({ ballPoints, targetPoints, playback }) {
   const { t } = useTranslation('replay');
   const [address] = ballPoints;
   const targetLineProps = { d: buildPath(targetPoints), strokeDasharray: '7 8' };
@@ -62,16 +62,11 @@ function ReplayOverlay({ ballPoints, targetPoints, playback = undefined }) {
           <Path {...targetLineProps} stroke={fixedColors.onOverlay} strokeWidth={2} />
           <Path {...ballPathProps} {...OUTLINE_PROPS} strokeWidth={5} />
           <Path testID="replay-ball-path" {...ballPathProps} {...TRACE_PROPS} strokeWidth={3} />
-          {playback ? (
-            <AnimatedTrace points={ballPoints} playback={playback} />
-          ) : (
-            <Path d={buildPath(ballPoints)} {...TRACE_PROPS} />
-          )}
+          <AnimatedTrace points={ballPoints} playback={playback} />
           <Circle
             cx={address.x}
             cy={address.y}
             r={address.radius + 2}
-            fill={playback ? 'none' : fixedColors.onOverlay}
             {...TRACE_PROPS}
             strokeWidth={2}
           />
@@ -84,7 +79,7 @@ function ReplayOverlay({ ballPoints, targetPoints, playback = undefined }) {
 ReplayOverlay.propTypes = {
   ballPoints: pointsPropType.isRequired,
   targetPoints: pointsPropType.isRequired,
-  playback: playbackPropType,
+  playback: playbackPropType.isRequired,
 };
 
 export default ReplayOverlay;

@@ -1,13 +1,12 @@
 /**
  * Replay's picture and overlay above a panel of `children`. `video` and the overlay are positioned
- * from one box, so they agree at any aspect ratio. Without `video` the path is drawn on turf.
+ * from one box, so they agree at any aspect ratio. Without `playback` the putt is illustrated.
  */
 
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OverlayTheme } from '../../context/ThemeContext';
-import Illustration from '../../design-system/components/Illustration';
 import TurfStripes from '../../design-system/components/TurfStripes';
 import createThemedStyles from '../../design-system/createThemedStyles';
 import { radii, spacing } from '../../design-system/spacing';
@@ -19,6 +18,7 @@ import {
 } from '../../domain/replayGeometry';
 import useLayoutSize from '../../hooks/useLayoutSize';
 import { playbackPropType, puttPropType } from './propTypes';
+import PuttIllustration from './PuttIllustration';
 import ReplayHeader, { REPLAY_HEADER_HEIGHT } from './ReplayHeader';
 import ReplayMetrics from './ReplayMetrics';
 import ReplayOverlay from './ReplayOverlay';
@@ -46,7 +46,7 @@ function ReplayStage({ putt, video = undefined, playback = undefined, children }
   const { size, onLayout } = useLayoutSize();
   const { replay } = putt;
   const pictureBox = replay && size && computePictureBox(replay, size);
-  const hasPath = replay?.ballPath.length > 1;
+  const hasPath = Boolean(playback) && replay?.ballPath.length > 1;
   const ballPoints = hasPath && size ? projectBallPath(replay.ballPath, pictureBox) : null;
   const targetPoints =
     ballPoints && replay.targetLine.map(point => mapClipToView(point, pictureBox));
@@ -55,13 +55,10 @@ function ReplayStage({ putt, video = undefined, playback = undefined, children }
     <>
       <View testID="replay-stage" onLayout={onLayout} style={styles.stage}>
         <OverlayTheme>
-          <View style={StyleSheet.absoluteFill}>
-            {playback || hasPath ? (
-              <TurfStripes stripeCount={12} />
-            ) : (
-              <Illustration name="green-dusk" />
-            )}
-          </View>
+          {playback && <TurfStripes stripeCount={12} />}
+          {!playback && size && (
+            <PuttIllustration putt={putt} aspectRatio={size.width / size.height} />
+          )}
           <View style={[styles.picture, pictureBox ?? StyleSheet.absoluteFill]}>{video}</View>
           {ballPoints && (
             <ReplayOverlay

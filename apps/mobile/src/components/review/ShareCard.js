@@ -7,9 +7,9 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OverlayTheme } from '../../context/ThemeContext';
+import AppIcon from '../../design-system/components/AppIcon';
 import AppText from '../../design-system/components/AppText';
-import Illustration from '../../design-system/components/Illustration';
-import { radii, spacing } from '../../design-system/spacing';
+import { spacing } from '../../design-system/spacing';
 import { fixedColors } from '../../design-system/themes';
 import { createNumeralStyle } from '../../design-system/typography';
 import useFormatter from '../../hooks/useFormatter';
@@ -25,14 +25,6 @@ const styles = StyleSheet.create({
   card: { ...CARD_SIZE, backgroundColor: fixedColors.overlay },
   header: { flex: 1, padding: CARD_MARGIN, paddingBottom: spacing.dense },
   brand: { marginBottom: 'auto', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  appIcon: {
-    width: 28,
-    height: 28,
-    borderWidth: 0.5,
-    borderColor: 'rgba(255, 255, 255, 0.3)',
-    borderRadius: radii.badge,
-    overflow: 'hidden',
-  },
   date: { marginLeft: 'auto' },
   picture: { ...SHARE_PICTURE_SIZE, overflow: 'hidden' },
   statistics: {
@@ -59,9 +51,7 @@ function ShareCard({ date, title, subtitle, statistics, children, ref }) {
         <OverlayTheme>
           <View style={styles.header}>
             <View style={styles.brand}>
-              <View style={styles.appIcon}>
-                <Illustration name="app-icon" />
-              </View>
+              <AppIcon size={28} />
               <CardText variant="headline">{t('appName')}</CardText>
               <CardText variant="caption" color="onOverlayMuted" style={styles.date}>
                 {formatDate(date)}

@@ -9,7 +9,8 @@ import useFormatter from '../../hooks/useFormatter';
 import useSessionMetrics from '../../hooks/useSessionMetrics';
 import useShareCard from '../../hooks/useShareCard';
 import useTendency from '../../hooks/useTendency';
-import formatTargetRange from '../../i18n/formatTargetRange';
+import formatDrillScore from '../../i18n/formatDrillScore';
+import formatSessionTarget from '../../i18n/formatSessionTarget';
 import DispersionPlot from './DispersionPlot';
 import { puttsPropType, sessionPropType, summaryPropType } from './propTypes';
 import ShareCard, { SHARE_PICTURE_SIZE } from './ShareCard';
@@ -27,10 +28,16 @@ function ShareSessionButton({ session, putts, summary }) {
   const tendency = useTendency(putts);
   const { cardRef, isSharing, shareCard } = useShareCard();
 
-  const distance = formatTargetRange(summary.targetDistanceRangeM, formatter);
-  const title = t('share.title', { count: summary.puttCount, distance });
+  const distance = formatSessionTarget(session, summary, formatter);
+  const puttsText = t(distance ? 'share.title' : 'common:puttCount', {
+    count: summary.puttCount,
+    distance,
+  });
+  const score = formatDrillScore(session, t);
+  const drillText = score && `${t(`drills:${session.drillType}.title`)}: ${score}`;
   const onLineCount = t('sideCount.onLine', { puttCount: summary.sideCounts.onLine });
   const stimp = t('common:stimp', { value: formatter.formatStimp(putts.at(-1).stimpFt) });
+  const details = drillText ? puttsText : `${onLineCount} · ${stimp}`;
   const { side } = metrics.offline;
   const offline = {
     ...metrics.offline,
@@ -44,7 +51,8 @@ function ShareSessionButton({ session, putts, summary }) {
     shareCard({
       fileName: `holeward-${format(session.startedAt, 'yyyy-MM-dd')}.png`,
       message: [
-        `${title} · ${formatter.formatDate(session.startedAt)}`,
+        ...(drillText ? [drillText] : []),
+        `${puttsText} · ${formatter.formatDate(session.startedAt)}`,
         `${tendency.text} · ${onLineCount}`,
         ...Object.values(metrics).map(metric => formatMetricLine(metric, t)),
         t('share.signature'),
@@ -62,11 +70,11 @@ function ShareSessionButton({ session, putts, summary }) {
       <ShareCard
         ref={cardRef}
         date={session.startedAt}
-        title={title}
+        title={drillText ?? puttsText}
         subtitle={
           <>
             <TendencyLabel variant="label" allowFontScaling={false} putts={putts} />
-            {`\u2002${onLineCount} · ${stimp}`}
+            {`\u2002${details}`}
           </>
         }
         statistics={[metrics.speed, metrics.angle, offline]}

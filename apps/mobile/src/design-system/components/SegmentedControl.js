@@ -25,6 +25,7 @@ const useStyles = createThemedStyles(({ colors, controlEdge }) => ({
   segment: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.dense,
     paddingVertical: spacing.xs,

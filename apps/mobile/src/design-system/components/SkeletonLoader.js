@@ -1,4 +1,4 @@
-/** Pulsing blocks, one for each of `heights`, shown where cards will appear. */
+/** Cards with a pulsing outline of a row, one for each of `heights`, shown while data loads. */
 
 import { useEffect } from 'react';
 import PropTypes from 'prop-types';
@@ -12,12 +12,21 @@ import Animated, {
 } from 'react-native-reanimated';
 import createThemedStyles from '../createThemedStyles';
 import { radii, spacing } from '../spacing';
+import Card from './Card';
 
 const HALF_PERIOD_MS = 600;
+const MIN_HEIGHT_WITH_BODY = 100;
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  blocks: { gap: spacing.sm },
-  block: { borderRadius: radii.card, backgroundColor: colors.surfaceMuted },
+  cards: { gap: spacing.sm },
+  card: { justifyContent: 'center', gap: spacing.dense },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.dense },
+  lines: { flex: 1, gap: spacing.sm },
+  block: { borderRadius: radii.badge, backgroundColor: colors.surfaceMuted },
+  tile: { width: 32, height: 32 },
+  title: { width: '60%', height: 12 },
+  subtitle: { width: '40%', height: 8 },
+  body: { flex: 1, marginBottom: spacing.xs },
 }));
 
 function SkeletonLoader({ heights }) {
@@ -33,10 +42,19 @@ function SkeletonLoader({ heights }) {
       accessible
       role="progressbar"
       aria-label={t('loading')}
-      style={[styles.blocks, pulseStyle]}
+      style={[styles.cards, pulseStyle]}
     >
       {Object.entries(heights).map(([index, height]) => (
-        <View key={index} style={[styles.block, { height }]} />
+        <Card key={index} padding="dense" style={[styles.card, { height }]}>
+          <View style={styles.row}>
+            <View style={[styles.block, styles.tile]} />
+            <View style={styles.lines}>
+              <View style={[styles.block, styles.title]} />
+              <View style={[styles.block, styles.subtitle]} />
+            </View>
+          </View>
+          {height >= MIN_HEIGHT_WITH_BODY && <View style={[styles.block, styles.body]} />}
+        </Card>
       ))}
     </Animated.View>
   );

@@ -3,7 +3,7 @@
 import { useRef } from 'react';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { Trans, useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import CodeInput from '../../components/account/CodeInput';
 import SignInError from '../../components/account/SignInError';
 import AppText from '../../design-system/components/AppText';
@@ -13,11 +13,9 @@ import NavigationHeader from '../../design-system/components/NavigationHeader';
 import Screen from '../../design-system/components/Screen';
 import { spacing } from '../../design-system/spacing';
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '../../domain/signInInput';
+import useIsShortScreen from '../../hooks/capture/useIsShortScreen';
 import useCodeEntry from '../../hooks/useCodeEntry';
 import formatCountdown from '../../i18n/formatCountdown';
-
-// In a shorter window the icon would push the code under the keyboard.
-const MIN_HEIGHT_FOR_ICON = 760;
 
 const styles = StyleSheet.create({
   content: { padding: spacing.sm, gap: spacing.md },
@@ -37,7 +35,8 @@ export default function CodeEntryScreen() {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
   const { email } = useRoute().params;
-  const { height: windowHeight } = useWindowDimensions();
+  // On a short screen the icon would push the code under the keyboard.
+  const hasIcon = !useIsShortScreen();
   const entry = useCodeEntry(email);
   const inputRef = useRef(null);
 
@@ -49,7 +48,7 @@ export default function CodeEntryScreen() {
   return (
     <Screen header={<NavigationHeader onLeave={navigation.goBack} />}>
       <View style={styles.content}>
-        {windowHeight >= MIN_HEIGHT_FOR_ICON && <IconTile icon="mail-unread-outline" />}
+        {hasIcon && <IconTile icon="mail-unread-outline" />}
         <View style={styles.heading}>
           <AppText role="heading" variant="title1">
             {t('code.title')}

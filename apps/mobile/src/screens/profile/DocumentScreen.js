@@ -4,7 +4,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { version } from '../../../package.json';
-import AppIcon from '../../components/account/AppIcon';
+import AppIcon from '../../design-system/components/AppIcon';
 import AppText from '../../design-system/components/AppText';
 import ListCard from '../../design-system/components/ListCard';
 import NavigationHeader from '../../design-system/components/NavigationHeader';

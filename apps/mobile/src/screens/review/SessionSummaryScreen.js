@@ -15,7 +15,7 @@ import Screen from '../../design-system/components/Screen';
 import { summarizePutts } from '../../domain/statistics';
 import useFormatter from '../../hooks/useFormatter';
 import useRecordQuery from '../../hooks/useRecordQuery';
-import formatTargetRange from '../../i18n/formatTargetRange';
+import formatSessionTarget from '../../i18n/formatSessionTarget';
 
 async function loadSession(records, sessionId) {
   const [session, putts] = await Promise.all([
@@ -50,7 +50,7 @@ export default function SessionSummaryScreen() {
   const subtitleParts = [
     formatter.formatDay(session.startedAt),
     t('common:puttCount', { count: summary.puttCount }),
-    summary.targetDistanceRangeM && formatTargetRange(summary.targetDistanceRangeM, formatter),
+    formatSessionTarget(session, summary, formatter),
   ];
   const header = (
     <NavigationHeader

@@ -10,7 +10,7 @@ import BottomActionBar from '../../design-system/components/BottomActionBar';
 import Button from '../../design-system/components/Button';
 import Card from '../../design-system/components/Card';
 import Chip from '../../design-system/components/Chip';
-import ListRow from '../../design-system/components/ListRow';
+import ControlRow from '../../design-system/components/ControlRow';
 import Screen from '../../design-system/components/Screen';
 import SegmentedControl from '../../design-system/components/SegmentedControl';
 import TitleHeader from '../../design-system/components/TitleHeader';
@@ -29,7 +29,6 @@ const OUTPUT_SWITCHES = [
 
 const styles = StyleSheet.create({
   ratioCard: { paddingVertical: spacing.xs },
-  ratioControl: { width: '46%' },
 });
 
 export default function TempoTrainerScreen() {
@@ -79,19 +78,14 @@ export default function TempoTrainerScreen() {
       </Card>
       <BpmCard bpm={tempoBpm} onChange={bpm => updateSettings({ tempoBpm: bpm })} />
       <Card padding="horizontal" style={styles.ratioCard}>
-        <ListRow
-          title={t('ratio')}
-          subtitle={t('ratioDescription')}
-          trailing={
-            <SegmentedControl
-              label={t('ratio')}
-              options={RATIO_OPTIONS}
-              value={tempoRatio}
-              onChange={ratio => updateSettings({ tempoRatio: ratio })}
-              style={styles.ratioControl}
-            />
-          }
-        />
+        <ControlRow title={t('ratio')} subtitle={t('ratioDescription')} controlWidth={148}>
+          <SegmentedControl
+            label={t('ratio')}
+            options={RATIO_OPTIONS}
+            value={tempoRatio}
+            onChange={ratio => updateSettings({ tempoRatio: ratio })}
+          />
+        </ControlRow>
       </Card>
       <MeasuredTempoCard />
     </Screen>

@@ -4,6 +4,7 @@ const FORMAT_VERSION = 'v1';
 
 export const GUEST_OWNER_ID = 'guest';
 export const ACCOUNT_KEY = `${FORMAT_VERSION}/account`;
+export const SETTINGS_KEY = `${FORMAT_VERSION}/settings`;
 export const JOURNAL_KEY = `${FORMAT_VERSION}/journal`;
 export const REPAIR_MARKER_KEY = `${FORMAT_VERSION}/repair`;
 

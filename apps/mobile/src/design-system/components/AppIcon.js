@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
-import Illustration from '../../design-system/components/Illustration';
+import Illustration from './Illustration';
 
 const styles = StyleSheet.create({
   mask: { overflow: 'hidden', borderWidth: 1, borderColor: 'rgba(255, 255, 255, 0.25)' },
