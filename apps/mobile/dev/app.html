@@ -27,6 +27,10 @@
   * {
     scrollbar-width: none;
   }
+  /* Unlike a phone, a browser scrolls a sheet's container to reveal a focused field. */
+  [aria-modal] div[style*='overflow: hidden'] {
+    overflow: clip !important;
+  }
   /* react-native-web ignores `thumbColor` while a switch is on. */
   div:has(+ input[role='switch']) {
     background-color: white !important;

@@ -44,3 +44,49 @@ test('sign-in', async ({ page, t, server, openApp, saveScreenshot }) => {
   await page.getByTestId('request-code').click();
   await saveScreenshot('sign-in-locked');
 });
+
+test('sign-in failures', async ({ page, t, server, openApp, saveScreenshot }) => {
+  const email = createEmail();
+  const failCodeRequest = async (status, json) => {
+    await page.route(`${server.url}/auth/code`, route => route.fulfill({ status, json }), {
+      times: 1,
+    });
+    await page.getByTestId('request-code').click();
+  };
+  await openApp({ api: server.url });
+  await page.getByTestId('email-input').fill(email);
+
+  await failCodeRequest(429, { code: 'throttled', retryAfterSeconds: 600 });
+  await expect(page.getByText(t('account:errors.throttled'))).toBeVisible();
+  await saveScreenshot('sign-in-rate-limited');
+
+  await failCodeRequest(503, { code: 'mail_unavailable' });
+  await expect(page.getByText(t('account:errors.mailUnavailable'))).toBeVisible();
+  await saveScreenshot('sign-in-mail-unavailable');
+
+  await requestCode(page, email);
+  await page.evaluate(() => window.fakes.keyValueStorage.controls.setWritesFailing(true));
+  await page.getByTestId('code-input').fill(server.getCode(email));
+  await expect(page.getByText(t('account:errors.storage'))).toBeVisible();
+  await saveScreenshot('code-storage-error');
+
+  await page.clock.setSystemTime(Date.now() + 11 * 60_000);
+  await getButton(page, t('account:code.submit')).click();
+  await expect(page.getByText(t('account:errors.expiredCode'))).toBeVisible();
+  await saveScreenshot('code-expired');
+});
+
+test('start-up after a failed read', async ({ page, t, openApp, saveScreenshot }) => {
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function getItemOrFail(key) {
+      if (key === 'storage:v1/account') {
+        throw new Error(`Cannot read ${key}`);
+      }
+      return getItem.call(this, key);
+    };
+  });
+  await openApp();
+  await expect(page.getByText(t('loadError.title'))).toBeVisible();
+  await saveScreenshot('startup-error');
+});

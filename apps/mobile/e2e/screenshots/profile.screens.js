@@ -85,3 +85,37 @@ test('profile of an account', async ({ page, t, server, openApp, saveScreenshot,
   await expect(page.getByText(t('account:signOutReasons.account_deleted'))).toBeVisible();
   await saveScreenshot('sign-in-account-deleted');
 });
+
+test('profile during uploads', async ({ page, t, server, openApp, saveSheet }) => {
+  const suspendRequests = path => page.route(`${server.url}${path}`, () => {});
+  await openApp({ api: server.url });
+  await suspendRequests('/changes?*');
+  await signIn(page, server);
+  await waitForSyncStatus(page, 'syncing');
+  await saveSheet('account-card', 'profile-sync-syncing');
+
+  await page.unrouteAll();
+  await suspendRequests('/clips/*');
+  await seedPuttWithClip(page);
+  await waitForSyncStatus(page, 'uploadingClips');
+  await saveSheet('account-card', 'profile-sync-uploading-clips');
+
+  await page.getByRole('switch', { name: t('profile:clips.wifiOnly') }).click();
+  await setConnectionType(page, 'cellular');
+  await saveSheet('account-card', 'profile-sync-waiting-for-wifi');
+});
+
+test('failed and forced sign-out', async ({ page, t, server, openApp, saveScreenshot }) => {
+  await openApp({ api: server.url });
+  await signIn(page, server);
+  await waitForSyncStatus(page);
+  await page.evaluate(() => window.fakes.keyValueStorage.controls.setWritesFailing(true));
+  await page.getByTestId('sign-out-row').click();
+  await getButton(page.getByRole('dialog'), t('profile:signOut.label')).click();
+  await saveScreenshot('profile-sign-out-error');
+
+  await page.evaluate(() => window.fakes.tokenStorage.clearTokens());
+  await page.reload();
+  await expect(page.getByText(t('account:signOutReasons.invalid_token'))).toBeVisible();
+  await saveScreenshot('sign-in-forced');
+});

@@ -85,12 +85,17 @@ Object.entries({
   });
 });
 
-test('share card', async ({ page, t, saveScreenshot }) => {
-  await openSessionSummary(page, await seedSession(page, PUTTS));
-  await getButton(page, t('share')).click();
-  const { uri } = await waitForShare(page);
+Object.entries({
+  'share-card': {},
+  'share-card-drill': { drillType: 'streak', drillScore: 4 },
+}).forEach(([name, sessionFields]) => {
+  test(name, async ({ page, t, saveScreenshot }) => {
+    await openSessionSummary(page, await seedSession(page, PUTTS, sessionFields));
+    await getButton(page, t('share')).click();
+    const { uri } = await waitForShare(page);
 
-  await page.setViewportSize({ width: 720, height: 900 });
-  await page.evaluate(src => document.body.prepend(Object.assign(new Image(720), { src })), uri);
-  await saveScreenshot('share-card');
+    await page.setViewportSize({ width: 720, height: 900 });
+    await page.evaluate(src => document.body.prepend(Object.assign(new Image(720), { src })), uri);
+    await saveScreenshot(name);
+  });
 });
