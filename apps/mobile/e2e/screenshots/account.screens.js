@@ -71,7 +71,8 @@ test('sign-in failures', async ({ page, t, server, openApp, saveScreenshot }) =>
   await saveScreenshot('code-storage-error');
 
   await page.clock.setSystemTime(Date.now() + 11 * 60_000);
-  await getButton(page, t('account:code.submit')).click();
+  await page.getByTestId('code-input').clear();
+  await page.getByTestId('code-input').fill(server.getCode(email));
   await expect(page.getByText(t('account:errors.expiredCode'))).toBeVisible();
   await saveScreenshot('code-expired');
 });

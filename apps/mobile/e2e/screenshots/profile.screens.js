@@ -95,6 +95,12 @@ test('profile during uploads', async ({ page, t, server, openApp, saveSheet }) =
   await saveSheet('account-card', 'profile-sync-syncing');
 
   await page.unrouteAll();
+  await suspendRequests('/putts/*');
+  await seedPuttWithClip(page);
+  await waitForSyncStatus(page, 'uploadingRecords');
+  await saveSheet('account-card', 'profile-sync-uploading-records');
+
+  await page.unrouteAll();
   await suspendRequests('/clips/*');
   await seedPuttWithClip(page);
   await waitForSyncStatus(page, 'uploadingClips');

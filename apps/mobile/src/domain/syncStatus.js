@@ -1,8 +1,8 @@
 /** Chooses the one status that best describes the state of sync. */
 
 /**
- * @returns {'offline' | 'retrying' | 'syncing' | 'rejected' | 'waitingForWifi' | 'uploadingClips'
- *   | 'synced'}
+ * @returns {'offline' | 'retrying' | 'uploadingRecords' | 'syncing' | 'rejected' | 'waitingForWifi'
+ *   | 'uploadingClips' | 'synced'}
  */
 export function getSyncStatus({ isConnected, canUploadClips, hasFailed, lastSyncedAt, uploads }) {
   if (!isConnected) {
@@ -11,7 +11,10 @@ export function getSyncStatus({ isConnected, canUploadClips, hasFailed, lastSync
   if (hasFailed) {
     return 'retrying';
   }
-  if (!uploads || uploads.pendingRecordCount > 0 || lastSyncedAt === null) {
+  if (uploads?.pendingRecordCount > 0) {
+    return 'uploadingRecords';
+  }
+  if (!uploads || lastSyncedAt === null) {
     return 'syncing';
   }
   if (uploads.rejectedCount > 0) {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES, parseCode } from '../domain/signInInput';
+import { ApiError } from '../services/api/httpClient';
 import useAccount from './useAccount';
 import useAsyncAction from './useAsyncAction';
 import useSecondsUntil from './useSecondsUntil';
@@ -16,7 +17,10 @@ export default function useCodeEntry(email) {
   const [code, setCode] = useState('');
   const [sentAtMs, setSentAtMs] = useState(Date.now);
 
-  const verification = useAsyncAction(completeCode => signIn({ email, code: completeCode }));
+  const verification = useAsyncAction(async completeCode => {
+    await signIn({ email, code: completeCode });
+    showToast({ message: t('code.signedIn') });
+  });
   const resend = useAsyncAction(async () => {
     verification.clearError();
     await requestCode(email);
@@ -27,6 +31,10 @@ export default function useCodeEntry(email) {
 
   const error = resend.error ?? verification.error;
   const isLocked = useSecondsUntil(error?.code === 'email_locked' ? error.retryAtMs : 0) > 0;
+  const isExpired =
+    error?.code === 'invalid_code' && Date.now() - sentAtMs > CODE_LIFETIME_MINUTES * 60_000;
+  // A storage error comes after the server has accepted the code, which works only once.
+  const isConsumed = verification.error !== null && !(verification.error instanceof ApiError);
 
   function submitCode(completeCode = code) {
     resend.clearError();
@@ -49,7 +57,8 @@ export default function useCodeEntry(email) {
     code,
     error,
     isLocked,
-    isExpired: Date.now() - sentAtMs > CODE_LIFETIME_MINUTES * 60_000,
+    isExpired,
+    needsNewCode: isExpired || isConsumed,
     isRefused: ['invalid_code', 'email_locked'].includes(verification.error?.code),
     isVerifying: verification.isRunning,
     isResending: resend.isRunning,

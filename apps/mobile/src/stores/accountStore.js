@@ -16,6 +16,13 @@ export default function createAccountStore({ adapters, authApi, database, settin
   const { updateSettings } = settings.getState();
   const enqueueTransition = createTaskQueue();
 
+  async function adoptProfile(user, requestSettings) {
+    const changes = getSettingChanges(user, settings.getState(), requestSettings);
+    if (Object.keys(changes).length > 0) {
+      await updateSettings(changes);
+    }
+  }
+
   /** Erases the user's data that is not in a record: surface names, and the last shared file. */
   async function eraseAuxiliaryData() {
     await updateSettings({ surfaces: undefined, surfaceName: undefined });
@@ -72,7 +79,7 @@ export default function createAccountStore({ adapters, authApi, database, settin
         const { refresh, user } = await authApi.verifyCode({ email, code, ...profile });
         await enqueueTransition(async () => {
           await tokenStorage.saveTokens({ userId: user.id, refresh });
-          await updateSettings(getSettingChanges(user, settings.getState()));
+          await adoptProfile(user);
           await saveState({ user, isGuest: false, signOutReason: null });
         });
       },
@@ -84,10 +91,7 @@ export default function createAccountStore({ adapters, authApi, database, settin
         const hasChanges = Object.keys(changes).length > 0;
         const user = await (hasChanges ? api.updateAccount(changes) : api.getAccount());
         await enqueueIfSignedIn(user.id, async () => {
-          const settingChanges = getSettingChanges(user, settings.getState(), requestSettings);
-          if (Object.keys(settingChanges).length > 0) {
-            await updateSettings(settingChanges);
-          }
+          await adoptProfile(user, requestSettings);
           await saveState({ user });
         });
       },

@@ -39,6 +39,7 @@ it('signs in with an email and a code as people type them', async () => {
   await enterCode(server.getCode(EMAIL).replace(/^.../, '$& '));
 
   expectTabs();
+  expectText("You're signed in");
 });
 
 it('explains a malformed email without a request', async () => {
@@ -91,7 +92,31 @@ it('reports an expired code, and accepts a resent one', async () => {
 
   await enterCode(server.getCode(EMAIL));
   expectText('That code has expired. Ask for a new one.');
+  await pressText('Email me a new code');
+  await enterCode(server.getCode(EMAIL));
+
+  expectTabs();
+});
+
+it('resends a code after 30 seconds', async () => {
+  const { server } = await renderSignIn();
+  await submitEmail();
+  await skipMinutes(0.5);
+
   await pressText('Resend code');
+
+  expect(server.listRequests('POST /auth/code')).toHaveLength(2);
+});
+
+it('offers a new code when an accepted one could not be stored', async () => {
+  const { server, services } = await renderSignIn();
+  await submitEmail();
+  services.keyValueStorage.controls.setWritesFailing(true);
+  await enterCode(server.getCode(EMAIL));
+  expectText(/^Couldn't save/);
+
+  services.keyValueStorage.controls.setWritesFailing(false);
+  await pressText('Email me a new code');
   await enterCode(server.getCode(EMAIL));
 
   expectTabs();

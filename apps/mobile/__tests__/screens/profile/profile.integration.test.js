@@ -1,6 +1,12 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { readRecords } from '../../../dev/storedRecords';
-import { pressText, renderProfile } from '../../../test/accountScreens';
+import {
+  enterCode,
+  pressText,
+  renderProfile,
+  renderSignIn,
+  submitEmail,
+} from '../../../test/accountScreens';
 import { EMAIL } from '../../../test/sync/createSyncedDevice';
 
 jest.useFakeTimers();
@@ -19,6 +25,17 @@ it('shows that guest putts have synced, and when the phone is offline', async ()
   await setConnectionType(services, 'none');
 
   expectText('Offline · saved on this phone');
+});
+
+it('counts the changes that are still uploading', async () => {
+  const { server } = await renderSignIn([{}, {}]);
+  server.queueFault('delayedReply', { prefix: 'PUT /putts' });
+  await submitEmail();
+  await enterCode(server.getCode(EMAIL));
+
+  await pressText('Profile');
+
+  expectText('Uploading 2 changes…');
 });
 
 it('lists a putt that the server rejected', async () => {

@@ -15,17 +15,13 @@ const styles = StyleSheet.create({
   countdown: { paddingLeft: 28, fontVariant: ['tabular-nums'] },
 });
 
-function getNoticeKey(error) {
-  if (!(error instanceof ApiError)) {
-    return 'errors.storage';
-  }
-  return error.code === 'mail_unavailable' ? 'errors.mailUnavailable' : 'errors.unreachable';
-}
-
 function SignInError({ error, isExpired = false, onRetry }) {
   const { t } = useTranslation('account');
   const waitSeconds = useSecondsUntil(error.retryAtMs);
 
+  if (!(error instanceof ApiError)) {
+    return <InlineError message={t('errors.storage')} />;
+  }
   if (error.code === 'invalid_code') {
     const key = isExpired ? 'errors.expiredCode' : 'errors.wrongCode';
     return <InlineError message={t(key, { count: error.attemptsLeft })} />;
@@ -34,7 +30,9 @@ function SignInError({ error, isExpired = false, onRetry }) {
     return (
       <Notice
         tone="error"
-        message={t(getNoticeKey(error))}
+        message={t(
+          error.code === 'mail_unavailable' ? 'errors.mailUnavailable' : 'errors.unreachable',
+        )}
         actionLabel={t('errors.retry')}
         onAction={onRetry}
       />

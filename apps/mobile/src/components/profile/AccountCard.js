@@ -19,11 +19,19 @@ import SyncDetails from './SyncDetails';
 const STATUS_ICONS = {
   offline: { name: 'cloud-offline', color: 'textSecondary' },
   retrying: { name: 'warning', color: 'primaryText' },
+  uploadingRecords: { name: 'cloud-upload', color: 'textSecondary' },
   syncing: { name: 'sync', color: 'textSecondary' },
   rejected: { name: 'alert-circle', color: 'error' },
   waitingForWifi: { name: 'wifi', color: 'textSecondary' },
   uploadingClips: { name: 'cloud-upload', color: 'textSecondary' },
   synced: { name: 'cloud-done', color: 'success' },
+};
+
+const STATUS_COUNT_FIELDS = {
+  uploadingRecords: 'pendingRecordCount',
+  rejected: 'rejectedCount',
+  waitingForWifi: 'pendingClipCount',
+  uploadingClips: 'pendingClipCount',
 };
 
 const styles = StyleSheet.create({
@@ -39,7 +47,7 @@ function AccountCard({ email }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const statusText = t(`sync.status.${status}`, {
-    count: status === 'rejected' ? uploads.rejectedCount : uploads?.pendingClipCount,
+    count: uploads?.[STATUS_COUNT_FIELDS[status]],
     time: lastSyncedAt && formatDate(lastSyncedAt, isToday(lastSyncedAt) ? 'time' : 'monthDay'),
   });
 
@@ -63,6 +71,7 @@ function AccountCard({ email }) {
       {uploads && (
         <BottomSheet
           isOpen={isSheetOpen}
+          eyebrow={email}
           title={t('sync.title')}
           onClose={() => setIsSheetOpen(false)}
         >

@@ -45,6 +45,15 @@ export default function CodeEntryScreen() {
     inputRef.current.focus();
   };
 
+  function getPrimaryAction() {
+    if (entry.needsNewCode) {
+      return { label: t('code.requestNewCode'), onPress: entry.resendCode };
+    }
+    return entry.isRefused
+      ? { label: t('common:retry'), onPress: restartEntry }
+      : { label: t('code.submit'), onPress: entry.submitCode };
+  }
+
   return (
     <Screen header={<NavigationHeader onLeave={navigation.goBack} />}>
       <View style={styles.content}>
@@ -78,10 +87,9 @@ export default function CodeEntryScreen() {
           />
         )}
         <Button
-          label={t(entry.isRefused ? 'common:retry' : 'code.submit')}
+          {...getPrimaryAction()}
           isDisabled={entry.isLocked || entry.code.length < CODE_LENGTH}
-          isLoading={entry.isVerifying}
-          onPress={entry.isRefused ? restartEntry : entry.submitCode}
+          isLoading={entry.isVerifying || entry.isResending}
         />
         <View style={styles.links}>
           <Button variant="text" label={t('code.changeEmail')} onPress={navigation.goBack} />
@@ -93,8 +101,7 @@ export default function CodeEntryScreen() {
             <Button
               variant="text"
               label={t('code.resend')}
-              isDisabled={entry.isLocked}
-              isLoading={entry.isResending}
+              isDisabled={entry.isLocked || entry.isResending}
               onPress={entry.resendCode}
             />
           )}
