@@ -104,11 +104,10 @@ describe('summarizePutts', () => {
     });
   });
 
-  it('leaves a failed putt out of every figure except failedCount', () => {
+  it('leaves a failed putt out of every figure', () => {
     expect(summarizePutts([FAILED_PUTT, ...PUTTS])).toEqual({
       ...summarizePutts(PUTTS),
       puttCount: 5,
-      failedCount: 1,
     });
   });
 

@@ -81,7 +81,6 @@ export function summarizePutts(putts) {
   const analysedPutts = selectAnalysedPutts(putts);
   return {
     puttCount: analysedPutts.length,
-    failedCount: putts.length - analysedPutts.length,
     sideCounts: countMissSides(analysedPutts),
     speedMps: summarizeField(analysedPutts, 'speedMps'),
     startAngleDeg: summarizeField(analysedPutts, 'startAngleDeg'),

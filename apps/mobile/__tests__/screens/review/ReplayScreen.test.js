@@ -189,9 +189,7 @@ describe('a clip that cannot play', () => {
     jest
       .spyOn(services.clips, 'downloadClip')
       .mockRejectedValueOnce(new Error('Network error'))
-      .mockImplementation(({ id }) =>
-        services.records.updatePutt(id, { clipLocalUri: 'clip.mp4' }),
-      );
+      .mockImplementation(putt => services.records.savePutt({ ...putt, clipLocalUri: 'clip.mp4' }));
 
     await pressButton('Download video');
     expect(screen.getByText("Couldn't download the video")).toBeOnTheScreen();

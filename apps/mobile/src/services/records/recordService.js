@@ -41,9 +41,6 @@ export default function createRecordService({ database, files, getOwnerId }) {
   const createSaver = type => record =>
     writeRecord(record, partition => saveRecord(partition, type, record));
 
-  const createUpdater = type => (id, changes) =>
-    writeRecord({ id }, partition => updateRecord(partition, type, id, changes));
-
   const createDeleter = type => async id => {
     const puttIds = await writeRecord({ id }, partition => deleteRecord(partition, type, id));
     await deleteClipFiles(files, puttIds);
@@ -53,8 +50,8 @@ export default function createRecordService({ database, files, getOwnerId }) {
     saveSession: createSaver('session'),
     savePutt: createSaver('putt'),
     saveRound: createSaver('round'),
-    updateSession: createUpdater('session'),
-    updatePutt: createUpdater('putt'),
+    updateSession: (id, changes) =>
+      writeRecord({ id }, partition => updateRecord(partition, 'session', id, changes)),
     deleteSession: createDeleter('session'),
     deletePutt: createDeleter('putt'),
     eraseGuestRecords: () => eraseGuestRecords({ database, files }).finally(notifyChange),
