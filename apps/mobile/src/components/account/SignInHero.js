@@ -56,7 +56,7 @@ function SignInHero({ onClose = undefined }) {
         <AppText role="heading" variant={isTall ? 'hero' : 'title1'} maxFontSizeMultiplier={1}>
           {t('signIn.title')}
         </AppText>
-        <AppText>{t('signIn.subtitle')}</AppText>
+        <AppText maxFontSizeMultiplier={1}>{t('signIn.subtitle')}</AppText>
       </View>
     </OverlayTheme>
   );

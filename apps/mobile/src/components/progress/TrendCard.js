@@ -23,7 +23,7 @@ const MISSING_HEADLINE = { value: '–', unit: '' };
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  dayLabel: { marginLeft: 'auto' },
+  title: { flexGrow: 1, flexDirection: 'row', gap: 6 },
   footnote: { marginTop: spacing.xs },
 });
 
@@ -59,11 +59,13 @@ function TrendCard({ metric, dates, days, selectedDay, onSelectDay, footnote = u
   return (
     <Card padding="dense" testID={`trend-${metric.field}`}>
       <View style={styles.header}>
-        <AppText role="heading" variant="label">
-          {title}
-        </AppText>
-        {hasSide && <DirectionLabel side={getSide(value)} />}
-        <AppText variant="caption" color="textSecondary" style={styles.dayLabel}>
+        <View style={styles.title}>
+          <AppText role="heading" variant="label">
+            {title}
+          </AppText>
+          {hasSide && <DirectionLabel side={getSide(value)} />}
+        </View>
+        <AppText variant="caption" color="textSecondary">
           {`${dayName} · ${t('common:puttCount', { count: selectedDay.puttCount })}`}
         </AppText>
       </View>

@@ -41,9 +41,9 @@ const useStyles = createThemedStyles(({ colors, cardEdge: { borderWidth, borderC
     alignItems: 'center',
     gap: spacing.sm,
   },
-  values: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  values: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.dense },
   index: { minWidth: 28, fontVariant: ['tabular-nums'] },
-  speed: { minWidth: 70, fontVariant: ['tabular-nums'] },
+  speed: { minWidth: 66, fontVariant: ['tabular-nums'] },
   angle: { fontVariant: ['tabular-nums'] },
   outcome: { marginLeft: 'auto', marginRight: spacing.xs },
 }));

@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { stylePropType } from '../propTypes';
 import { radii, sizes, spacing } from '../spacing';
-import AppText from './AppText';
+import AppText, { MAX_FONT_SCALE } from './AppText';
 import Icon from './Icon';
 import PressableScale from './PressableScale';
 
@@ -16,11 +16,14 @@ const VARIANT_COLORS = {
   text: { content: 'primaryText' },
 };
 
+// Two full-size buttons then still fit side by side on a narrow phone.
+const MAX_FULL_SIZE_FONT_SCALE = 1.25;
+
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.button,
     minWidth: sizes.touchTarget,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.dense,
     paddingVertical: spacing.xs,
     borderRadius: radii.button,
     flexDirection: 'row',
@@ -28,7 +31,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
-  compact: { minHeight: sizes.touchTarget, borderRadius: radii.control },
+  compact: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+  },
   text: { paddingHorizontal: 0 },
   label: { flexShrink: 1 },
 });
@@ -66,6 +73,7 @@ function Button({
         variant={isCompact ? 'label' : 'headline'}
         color={content}
         align="center"
+        maxFontSizeMultiplier={isCompact ? MAX_FONT_SCALE : MAX_FULL_SIZE_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -16,6 +16,9 @@ import AppText from './AppText';
 import Icon from './Icon';
 import PressableScale from './PressableScale';
 
+// With this many options, larger text or padding would break words on a narrow phone.
+const MIN_DENSE_OPTION_COUNT = 4;
+const DENSE_TEXT_PROPS = { maxFontSizeMultiplier: 1.2 };
 const INDICATOR_INSET = spacing.xs;
 const INDICATOR_TIMING = { duration: 200, easing: Easing.out(Easing.cubic) };
 
@@ -34,6 +37,7 @@ const useStyles = createThemedStyles(({ colors, controlEdge }) => ({
     justifyContent: 'center',
     gap: spacing.xs,
   },
+  denseSegment: { paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
   indicator: {
     position: 'absolute',
@@ -66,6 +70,7 @@ Indicator.propTypes = {
 function SegmentedControl({ label, options, value, onChange, style = undefined }) {
   const styles = useStyles();
   const [widths, setWidths] = useState({});
+  const isDense = options.length >= MIN_DENSE_OPTION_COUNT;
   const selectedIndex = options.findIndex(option => option.value === value);
   const selectedX = options
     .slice(0, selectedIndex)
@@ -92,10 +97,16 @@ function SegmentedControl({ label, options, value, onChange, style = undefined }
               aria-checked={option.value === value}
               onPress={() => onChange(option.value)}
               onLayout={event => storeWidth(option.value, event.nativeEvent.layout)}
-              style={styles.segment}
+              style={[styles.segment, isDense && styles.denseSegment]}
             >
               {option.isLocked && <Icon name="lock-closed" size={13} color={color} />}
-              <AppText variant="label" color={color} align="center" style={styles.label}>
+              <AppText
+                variant="label"
+                color={color}
+                align="center"
+                style={styles.label}
+                {...(isDense && DENSE_TEXT_PROPS)}
+              >
                 {option.label}
               </AppText>
             </PressableScale>
