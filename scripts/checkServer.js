@@ -2,38 +2,26 @@
 
 const { spawnSync } = require('child_process');
 
-const PYTHON_ARGUMENTS = ['-C', 'apps/server', 'run', 'python'];
-
-function exitWithMessage(message) {
-  console.error(message);
-  process.exit(1);
+function runPython(pythonArguments, options) {
+  return spawnSync('poetry', ['-C', 'apps/server', 'run', 'python', ...pythonArguments], options);
 }
 
-function runManagementCommand(commandArguments, failureMessage) {
-  const { status } = spawnSync('poetry', [...PYTHON_ARGUMENTS, 'manage.py', ...commandArguments], {
-    stdio: 'inherit',
-  });
-  if (status !== 0) {
-    exitWithMessage(failureMessage);
+function findProblem() {
+  const importResult = runPython(['-c', 'import rest_framework']);
+  if (importResult.error) {
+    return 'Poetry is not on PATH. Install it, then run: poetry -C apps/server install';
   }
+  if (importResult.status !== 0) {
+    return "The server's packages are missing. Run: poetry -C apps/server install";
+  }
+  if (runPython(['manage.py', 'ensure_database'], { stdio: 'inherit' }).status !== 0) {
+    return 'The server needs a running PostgreSQL at DATABASE_URL.';
+  }
+  return null;
 }
 
-function checkServer() {
-  const { error, status } = spawnSync('poetry', [
-    ...PYTHON_ARGUMENTS,
-    '-c',
-    'import rest_framework',
-  ]);
-  if (error) {
-    exitWithMessage('Poetry is not on PATH. Install it, then run: poetry -C apps/server install');
-  }
-  if (status !== 0) {
-    exitWithMessage("The server's packages are missing. Run: poetry -C apps/server install");
-  }
-  runManagementCommand(
-    ['ensure_database'],
-    'Start PostgreSQL, or set DATABASE_URL to the address of a running one.',
-  );
+const problem = findProblem();
+if (problem) {
+  console.error(problem);
+  process.exitCode = 1;
 }
-
-module.exports = { checkServer, runManagementCommand };

@@ -2,16 +2,12 @@
 
 const { parseArgs } = require('util');
 const concurrently = require('concurrently');
-const { checkServer, runManagementCommand } = require('./checkServer');
 
 const SERVER_PORT = 8000;
 const METRO_PORT = 8081;
 
 const { values: options } = parseArgs({ options: { lan: { type: 'boolean' } } });
 const host = options.lan ? '0.0.0.0' : '127.0.0.1';
-
-checkServer();
-runManagementCommand(['migrate', '--verbosity', '0'], 'The database migration failed.');
 
 console.log(`
   App preview  http://127.0.0.1:${METRO_PORT}/dev/
