@@ -63,10 +63,11 @@ test('capture and results', async ({ page, t, saveScreenshot }) => {
   await waitForCaptureState(page, 'armed');
   await saveScreenshot('capture-calibration-offer');
   await page.getByTestId('calibration-offer').click();
+  await saveScreenshot('calibration');
   await page.getByLabel(t('calibration:distance')).fill('99');
   await getButton(page, t('calibration:save')).click();
   await saveScreenshot('calibration-error');
-  await getButton(page, t('close')).click();
+  await getButton(page.getByRole('dialog'), t('close')).click();
   await getButton(page, t('calibration:skip')).click();
 
   await strikePutt(page, { speedMps: 2.02, startAngleDeg: 1.4 });
