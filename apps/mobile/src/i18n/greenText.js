@@ -15,6 +15,13 @@ export function formatLength(formatter, lengthM) {
     : formatter.formatTargetDistance(lengthM);
 }
 
+/** Formats the X of "Missed by X": always centimetres, but feet where inches would be many. */
+export function formatMissDistance(formatter, missDistanceM) {
+  return formatter.units === 'metric'
+    ? formatter.formatOffset(100 * missDistanceM)
+    : formatLength(formatter, missDistanceM);
+}
+
 /** Formats the mean miss of `summarizeStrokes`, which is null when no putt missed. */
 export function formatMeanMiss(formatter, meanMissM) {
   return meanMissM === null ? { value: '–' } : formatLength(formatter, meanMissM);

@@ -20,6 +20,7 @@ import {
 } from '../../../test/greenDriver';
 import { ARMED_EVENT, PUTT_FAILED_EVENT } from '../../../test/trackerEvents';
 
+jest.mock('../../../src/design-system/components/Illustration', () => () => null);
 jest.useFakeTimers();
 
 const RESULT_DURATION_MS = 3000;

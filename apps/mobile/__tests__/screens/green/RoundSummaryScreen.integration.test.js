@@ -4,6 +4,7 @@ import { advanceTime, pressButton } from '../../../test/captureDriver';
 import { buildGame, playPutts, repeatStroke } from '../../../test/greenBuilders';
 import { openApp, pressTestId } from '../../../test/greenDriver';
 
+jest.mock('../../../src/design-system/components/Illustration', () => () => null);
 jest.useFakeTimers();
 
 const TEN_FEET_M = 3.048;
@@ -43,7 +44,7 @@ describe('Round summary', () => {
   it('opens the replay of a putt', async () => {
     await openSummary(buildFinishedGame());
 
-    await fireEventAsync.press(screen.getByText('Hole 17 · Putt 1'));
+    await fireEventAsync.press(screen.getByText('Hole 17 · 3.0 m'));
     await advanceTime(0);
 
     expect(screen.getByTestId('replay-screen')).toBeOnTheScreen();

@@ -4,6 +4,7 @@ import { pressButton } from '../../../test/captureDriver';
 import { buildGame, playPutts, repeatStroke } from '../../../test/greenBuilders';
 import { openStartingLine, pressTestId, restartApp } from '../../../test/greenDriver';
 
+jest.mock('../../../src/design-system/components/Illustration', () => () => null);
 jest.useFakeTimers();
 
 describe('Starting Line', () => {

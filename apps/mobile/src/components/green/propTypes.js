@@ -21,7 +21,7 @@ export const liePropType = shape({
   headingRad: number.isRequired,
 });
 
-export const rollOutPropType = shape({
+const rollOutPropType = shape({
   path: arrayOf(pointPropType).isRequired,
   end: pointPropType.isRequired,
   isHoled: bool.isRequired,

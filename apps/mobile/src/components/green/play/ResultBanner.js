@@ -9,6 +9,7 @@ import { spacing } from '../../../design-system/spacing';
 import { createNumeralStyle } from '../../../design-system/typography';
 import { getMissSide } from '../../../domain/puttMetrics';
 import useFormatter from '../../../hooks/useFormatter';
+import { formatMissDistance } from '../../../i18n/greenText';
 import { strokePropType } from '../propTypes';
 
 const LINE_HEIGHT = 62;
@@ -27,7 +28,7 @@ const styles = StyleSheet.create({
 
 function Headline({ stroke, isRolling }) {
   const { t } = useTranslation('green');
-  const { formatOffset } = useFormatter();
+  const formatter = useFormatter();
   const { isHoled, missDistanceM } = stroke.rollOut;
   const textProps = {
     variant: 'title1',
@@ -60,7 +61,7 @@ function Headline({ stroke, isRolling }) {
       <Trans
         t={t}
         i18nKey="result.missed"
-        values={formatOffset(100 * missDistanceM)}
+        values={formatMissDistance(formatter, missDistanceM)}
         components={{ value: <Text style={styles.large} /> }}
       />
     </AppText>

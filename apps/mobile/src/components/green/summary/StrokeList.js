@@ -32,8 +32,8 @@ function StrokeRow({ stroke, mode }) {
   return (
     <ListRow
       hasChevron
-      title={t(`modes.${mode}.puttRow`, lie)}
-      subtitle={[distance, speed, formatter.formatAngle(putt.startAngleDeg)].join(' · ')}
+      title={t(`modes.${mode}.puttRow`, { ...lie, distance })}
+      subtitle={`${speed} · ${formatter.formatAngle(putt.startAngleDeg)}`}
       trailing={
         <AppText
           variant="label"
