@@ -37,6 +37,12 @@ describe('resolveStimp', () => {
 });
 
 describe('addCalibration', () => {
+  it('drops the half of an emoji that the length limit left in a name', () => {
+    const { surfaceName } = addCalibration([], 'Mat \ud83c', { captureFps: 240, stimpFt: 6 });
+
+    expect(surfaceName).toBe('Mat');
+  });
+
   it('replaces the calibration of a surface whose name differs in case and spacing', () => {
     const calibration = { captureFps: 240, stimpFt: 7 };
 

@@ -7,6 +7,7 @@
 
 import { getNominalFps } from './frameRate';
 import { computeDistanceM, STIMP_RANGE_FT } from './puttMetrics';
+import removeInvalidCharacters from './removeInvalidCharacters';
 
 export const MAX_SURFACE_NAME_LENGTH = 40;
 
@@ -35,7 +36,7 @@ export function deriveCalibration({ speedMps, captureFps }, rolledDistanceM) {
 }
 
 export function normalizeSurfaceName(typedName) {
-  return typedName.trim().replace(/\s+/g, ' ');
+  return removeInvalidCharacters(typedName).trim().replace(/\s+/g, ' ');
 }
 
 /**
