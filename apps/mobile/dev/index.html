@@ -61,6 +61,9 @@
     width: 100%;
     white-space: pre-line;
   }
+  [role='status'] {
+    min-height: 3lh;
+  }
   @media (max-width: 480px) {
     body {
       padding: 0;

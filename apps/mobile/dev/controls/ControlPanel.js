@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { createSampleHistory } from '../sampleHistory';
 import { seedRecords } from '../storedRecords';
 import ActionButtons from './ActionButtons';
+import CameraControls from './CameraControls';
 import ChoiceControl from './ChoiceControl';
 import GolferControls from './GolferControls';
 
@@ -26,35 +27,7 @@ function ControlPanel({ services, outputStore }) {
   return (
     <>
       <GolferControls controls={camera.controls} />
-      <fieldset>
-        <legend>Camera</legend>
-        <ChoiceControl
-          label="Permission"
-          options={{ Allow: 'granted', Deny: 'denied' }}
-          onChange={camera.controls.setPermission}
-        />
-        <ChoiceControl
-          label="Hardware"
-          options={{ Present: true, Missing: false }}
-          onChange={camera.controls.setCameraAvailable}
-        />
-        <ChoiceControl
-          label="Frame rate"
-          options={{ '240 fps': 240, '120 fps': 120, '60 fps': 60, '30 fps': 30 }}
-          onChange={camera.controls.setFrameRate}
-        />
-        <ChoiceControl
-          label="Light"
-          options={{ Daylight: 1, Dim: 0.1 }}
-          onChange={camera.controls.setLight}
-        />
-        <ActionButtons
-          actions={{
-            'Fail next recording': camera.controls.failNextRecording,
-            'Fail camera': camera.controls.failCamera,
-          }}
-        />
-      </fieldset>
+      <CameraControls controls={camera.controls} />
       <fieldset>
         <legend>Phone</legend>
         <ChoiceControl
