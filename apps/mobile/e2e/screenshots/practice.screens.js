@@ -1,6 +1,8 @@
 import { buildPutt, buildSession } from '../../test/builders';
-import { expect, test } from '../support/fixtures';
+import { setConnectionType, signIn } from '../support/account';
+import { expect } from '../support/fixtures';
 import { seedRecords } from '../support/records';
+import { test } from '../support/server';
 
 const STROKES = [
   [1.9, -1.2],
@@ -52,4 +54,12 @@ test('practice home', async ({ page, openAppAsGuest, saveScreenshot }) => {
   await saveScreenshot('practice-open-session');
   await page.getByTestId('stimp-control').click();
   await saveScreenshot('practice-stimp');
+});
+
+test('practice home offline', async ({ page, t, server, openApp, saveScreenshot }) => {
+  await openApp({ api: server.url });
+  await signIn(page, server);
+  await setConnectionType(page, 'none');
+  await expect(page.getByText(t('practice:offline'))).toBeVisible();
+  await saveScreenshot('practice-offline');
 });

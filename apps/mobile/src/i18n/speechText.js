@@ -8,7 +8,7 @@ export function formatSpokenQuantity(t, { value, unitName }) {
 }
 
 /** Returns "7.3 centimetres right" or "On line". */
-export function formatSpokenOffline(t, formatter, offlineCm) {
+function formatSpokenOffline(t, formatter, offlineCm) {
   const amount = formatSpokenQuantity(t, formatter.formatOffset(offlineCm));
   return t(`common:directionSpoken.${getMissSide(offlineCm)}`, { amount });
 }

@@ -1,6 +1,5 @@
 /** Starts, loads, saves and ends rounds of the virtual green, together with their sessions. */
 
-import clampSessionEnd from '../domain/clampSessionEnd';
 import { createRound } from '../domain/green/createRound';
 import { applyNewPutts, hasPutts } from '../domain/green/roundRules';
 import { MAX_SEED } from '../domain/green/seededRandom';
@@ -23,8 +22,7 @@ export async function loadRound(records, storedRound, customAim) {
 async function endSession(records, sessionId) {
   const session = await records.getSession(sessionId);
   if (session && !session.endedAt) {
-    const endedAt = clampSessionEnd(session, new Date().toISOString());
-    await records.updateSession(sessionId, { endedAt });
+    await records.updateSession(sessionId, { endedAt: new Date().toISOString() });
   }
 }
 

@@ -10,7 +10,7 @@ import AppText from '../../design-system/components/AppText';
 import FocusedStatusBar from '../../design-system/components/FocusedStatusBar';
 import IconButton from '../../design-system/components/IconButton';
 import { radii, sizes, spacing } from '../../design-system/spacing';
-import useIsShortScreen from '../../hooks/capture/useIsShortScreen';
+import useIsShortScreen from '../../hooks/useIsShortScreen';
 import DuskScene from './DuskScene';
 
 // Keeps the text above the bright horizon.

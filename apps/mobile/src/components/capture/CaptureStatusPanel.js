@@ -7,7 +7,7 @@ import Button from '../../design-system/components/Button';
 import ButtonRow from '../../design-system/components/ButtonRow';
 import { isMeasuring, isPaused } from '../../domain/capture/captureSelectors';
 import { selectAnalysedPutts } from '../../domain/statistics';
-import useIsShortScreen from '../../hooks/capture/useIsShortScreen';
+import useIsShortScreen from '../../hooks/useIsShortScreen';
 import CameraPanel from './CameraPanel';
 import CaptureNotices from './CaptureNotices';
 import LastPuttSummary from './LastPuttSummary';

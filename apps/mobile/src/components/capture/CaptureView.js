@@ -53,7 +53,13 @@ function CaptureView({ capture, accessory = undefined, onEditTarget = undefined,
             onPress={onEditTarget}
           />
         ) : (
-          <Chip variant="overlay" icon="scan" label={t('moveLine')} onPress={capture.openSetup} />
+          <Chip
+            variant="overlay"
+            icon="scan"
+            aria-label={t('moveLine')}
+            label={t('line')}
+            onPress={capture.openSetup}
+          />
         )}
         <Chip
           role="switch"

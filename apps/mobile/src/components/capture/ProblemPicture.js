@@ -9,7 +9,7 @@ import Icon from '../../design-system/components/Icon';
 import Illustration from '../../design-system/components/Illustration';
 import createThemedStyles from '../../design-system/createThemedStyles';
 import { radii, spacing } from '../../design-system/spacing';
-import useIsShortScreen from '../../hooks/capture/useIsShortScreen';
+import useIsShortScreen from '../../hooks/useIsShortScreen';
 import GuideBox from './GuideBox';
 
 const REGULAR_SIZES = { height: 260, boxSide: 148, discSide: 88 };

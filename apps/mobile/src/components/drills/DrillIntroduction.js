@@ -12,7 +12,7 @@ import ListRow from '../../design-system/components/ListRow';
 import NavigationHeader from '../../design-system/components/NavigationHeader';
 import Screen from '../../design-system/components/Screen';
 import { spacing } from '../../design-system/spacing';
-import useIsShortScreen from '../../hooks/capture/useIsShortScreen';
+import useIsShortScreen from '../../hooks/useIsShortScreen';
 import useFormatter from '../../hooks/useFormatter';
 import { getRuleValues } from '../../i18n/drillText';
 import StepNumber from '../practice/StepNumber';

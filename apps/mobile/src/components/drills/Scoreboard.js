@@ -6,7 +6,7 @@ import AppText from '../../design-system/components/AppText';
 import Card from '../../design-system/components/Card';
 import MetricValue from '../../design-system/components/MetricValue';
 import { spacing } from '../../design-system/spacing';
-import useIsShortScreen from '../../hooks/capture/useIsShortScreen';
+import useIsShortScreen from '../../hooks/useIsShortScreen';
 import useFormatter from '../../hooks/useFormatter';
 import { formatGoal, formatScoreUnit, formatVerdict } from '../../i18n/drillText';
 import { puttPropType } from '../review/propTypes';

@@ -10,7 +10,7 @@ import ListRow from '../../design-system/components/ListRow';
 import Notice from '../../design-system/components/Notice';
 import SkeletonLoader from '../../design-system/components/SkeletonLoader';
 import { spacing } from '../../design-system/spacing';
-import useIsShortScreen from '../../hooks/capture/useIsShortScreen';
+import useIsShortScreen from '../../hooks/useIsShortScreen';
 import useIsLargeText from '../../hooks/useIsLargeText';
 import usePremiumOffer from '../../hooks/usePremiumOffer';
 import PlanPicker from './PlanPicker';

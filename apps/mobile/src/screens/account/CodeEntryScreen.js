@@ -13,7 +13,7 @@ import NavigationHeader from '../../design-system/components/NavigationHeader';
 import Screen from '../../design-system/components/Screen';
 import { spacing } from '../../design-system/spacing';
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '../../domain/signInInput';
-import useIsShortScreen from '../../hooks/capture/useIsShortScreen';
+import useIsShortScreen from '../../hooks/useIsShortScreen';
 import useCodeEntry from '../../hooks/useCodeEntry';
 import formatCountdown from '../../i18n/formatCountdown';
 

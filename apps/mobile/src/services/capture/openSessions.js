@@ -1,6 +1,5 @@
 /** Ends camera sessions, including those that a killed app left open. */
 
-import clampSessionEnd from '../../domain/clampSessionEnd';
 import evaluateDrill from '../../domain/drills/evaluateDrill';
 
 /**
@@ -18,9 +17,9 @@ export async function closeSession(records, sessionId, changes = {}) {
     await records.deleteSession(sessionId);
     return null;
   }
-  const endedAt = clampSessionEnd(session, changes.endedAt ?? putts[putts.length - 1].createdAt);
+  const endedAt = putts[putts.length - 1].createdAt;
   const drillScore = session.drillType ? evaluateDrill(session.drillType, putts).score : null;
-  return records.updateSession(sessionId, { ...changes, endedAt, drillScore });
+  return records.updateSession(sessionId, { endedAt, drillScore, ...changes });
 }
 
 // A virtual-green session stays open with its round, which can be resumed on any day.

@@ -7,7 +7,7 @@ import BottomActionBar from '../../../design-system/components/BottomActionBar';
 import Button from '../../../design-system/components/Button';
 import Screen from '../../../design-system/components/Screen';
 import { spacing } from '../../../design-system/spacing';
-import useIsShortScreen from '../../../hooks/capture/useIsShortScreen';
+import useIsShortScreen from '../../../hooks/useIsShortScreen';
 import usePuttReplay from '../../../hooks/capture/usePuttReplay';
 import useLayoutSize from '../../../hooks/useLayoutSize';
 import CaptureNotices from '../CaptureNotices';

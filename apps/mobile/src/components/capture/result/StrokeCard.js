@@ -8,6 +8,7 @@ import ListCard from '../../../design-system/components/ListCard';
 import MetricValue from '../../../design-system/components/MetricValue';
 import createThemedStyles from '../../../design-system/createThemedStyles';
 import { radii, spacing } from '../../../design-system/spacing';
+import { formatTempoRatio } from '../../../i18n/createFormatter';
 import { puttPropType } from '../../review/propTypes';
 
 const useStyles = createThemedStyles(({ colors }) => ({
@@ -18,7 +19,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.sm,
   },
   tempoRow: { flexWrap: 'wrap' },
-  phases: { flexGrow: 1, minWidth: 150, marginLeft: spacing.sm, gap: spacing.xs },
+  phases: { flexGrow: 1, minWidth: 136, marginLeft: spacing.sm, gap: spacing.xs },
   pair: { flexDirection: 'row', justifyContent: 'space-between', gap: 3 },
   bar: { height: 6, borderRadius: radii.full, backgroundColor: colors.secondary },
   forwardBar: { backgroundColor: colors.primary },
@@ -43,7 +44,7 @@ function StrokeCard({ putt: { backstrokeMs, forwardMs, tip } }) {
           <AppText variant="label" color="textSecondary">
             {t('result.tempo')}
           </AppText>
-          <MetricValue size={24} value={`${(backstrokeMs / forwardMs).toFixed(1)}:1`} />
+          <MetricValue size={24} value={formatTempoRatio(backstrokeMs / forwardMs)} />
           <View style={styles.phases}>
             <View style={styles.pair}>
               <View style={[styles.bar, { flex: backstrokeMs }]} />
