@@ -1,5 +1,5 @@
 import { forEachInSeries } from '../src/services/iteration';
-import { aimAndStart, listUtterances, strikePutt } from './support/capture';
+import { aimAndStart, listUtterances, lowerFrameRate, strikePutt } from './support/capture';
 import { expect, getButton, test } from './support/fixtures';
 import { readRecords } from './support/records';
 
@@ -12,6 +12,7 @@ test('a Gate drill of ten putts is spoken and finished with no touch after Setup
 }) => {
   test.slow();
   await openAppAsGuest();
+  await lowerFrameRate(page);
   await page.getByTestId('drill-gate').click();
   await page.getByTestId('start-drill').click();
   await aimAndStart(page);

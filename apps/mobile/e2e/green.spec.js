@@ -1,4 +1,4 @@
-import { listUtterances, strikePutt } from './support/capture';
+import { listUtterances, lowerFrameRate, strikePutt } from './support/capture';
 import { expect, getButton, test } from './support/fixtures';
 import { resumeRound, skipResult, startRound, strikeIdealPutt } from './support/green';
 import { readRecords } from './support/records';
@@ -48,6 +48,7 @@ test('acceptance 10: finishing 18 holes shows a summary with 18 rows and a total
   // The first putt rolls about 50 cm, and the app restarts before the second.
   await strikePutt(page, { speedMps: 0.8, startAngleDeg: 0 });
   await page.reload();
+  await lowerFrameRate(page);
   await resumeRound(page, t);
   while ((await readRound()).state === 'in_progress') {
     await strikeIdealPutt(page);

@@ -4,8 +4,6 @@ import { expect } from './fixtures';
 import { readRecords } from './records';
 
 const TIME_SCALE = 10;
-// From lifting the ball until the golfer stands at address again.
-const ADDRESS_DURATION_MS = 1500;
 
 /** Calls one of the fake camera's controls, and resolves to its result. */
 export function controlCamera(page, controlName, argument) {
@@ -13,6 +11,11 @@ export function controlCamera(page, controlName, argument) {
     ([name, value]) => window.fakes.camera.controls[name](value),
     [controlName, argument],
   );
+}
+
+/** Shortens a test of many putts, which then renders and analyses a quarter of the frames. */
+export function lowerFrameRate(page) {
+  return controlCamera(page, 'setFrameRate', 60);
 }
 
 /** Waits for the state whose reason, or status if it has none, is `stateName`. */
@@ -82,6 +85,5 @@ export async function strikePutt(page, stroke) {
 /** Removes the ball and makes a stroke. Resolves when the failed putt is stored. */
 export async function strikeWithoutBall(page) {
   await controlCamera(page, 'hideBall');
-  await controlCamera(page, 'advanceTime', ADDRESS_DURATION_MS);
   await makeStoredStroke(page);
 }
