@@ -4,15 +4,16 @@ import { toPng } from 'html-to-image';
 
 export function createAudioPlayer({ header, samples, repeatCount }) {
   const wavFile = new Blob([header, ...Array(repeatCount).fill(samples)], { type: 'audio/wav' });
-  const url = URL.createObjectURL(wavFile);
-  const element = Object.assign(new Audio(), { autoplay: true });
+  const element = Object.assign(new Audio(), { loop: true, autoplay: true });
   return {
-    playLoop: () => Object.assign(element, { loop: true, src: url }),
-    playOnce: () => Object.assign(element, { loop: false, src: url }),
+    playLoop() {
+      element.src = URL.createObjectURL(wavFile);
+    },
     setVolume(volume) {
       element.volume = volume;
     },
     releaseSound() {
+      const url = element.src;
       element.removeAttribute('src');
       element.load();
       URL.revokeObjectURL(url);

@@ -7,7 +7,6 @@ const WAV_BYTE_RATE_OFFSET = 28;
 export default function createFakeAudio(createPlayer = () => null) {
   let playback = null;
   let isFailing = false;
-  let playOnceCount = 0;
 
   async function loadSound(wav) {
     if (isFailing) {
@@ -23,10 +22,6 @@ export default function createFakeAudio(createPlayer = () => null) {
         state.startTimeMs = performance.now();
         playback = state;
         player?.playLoop();
-      },
-      playOnce() {
-        playOnceCount += 1;
-        player?.playOnce();
       },
       setVolume(volume) {
         state.volume = volume;
@@ -44,7 +39,6 @@ export default function createFakeAudio(createPlayer = () => null) {
     loadSound,
     controls: {
       getPlayback: () => playback,
-      getPlayOnceCount: () => playOnceCount,
       setFailing(isNowFailing) {
         isFailing = isNowFailing;
       },

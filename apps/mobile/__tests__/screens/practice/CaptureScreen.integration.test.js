@@ -207,13 +207,19 @@ describe('hands-free play', () => {
     expect(listUtterances(services)).toEqual(['Ready']);
   });
 
-  it.each([
-    [false, 1],
-    [true, 0],
-  ])('with isVoiceEnabled %s, chimes %d times on arming', async (isVoiceEnabled, expectedCount) => {
-    const { audio } = await startSession({ settings: { isVoiceEnabled } });
+  it('chimes briefly on arming when the voice is muted', async () => {
+    const { audio } = await startSession({ settings: { isVoiceEnabled: false } });
+    expect(audio.controls.getPlayback()).toMatchObject({ volume: 1 });
 
-    expect(audio.controls.getPlayOnceCount()).toBe(expectedCount);
+    await advanceTime(1500);
+
+    expect(audio.controls.getPlayback()).toBeNull();
+  });
+
+  it('does not chime over the voice', async () => {
+    const { audio } = await startSession();
+
+    expect(audio.controls.getPlayback()).toBeNull();
   });
 
   it('plays tempo ticks over the ball only, and no haptics', async () => {

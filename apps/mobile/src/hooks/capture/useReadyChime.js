@@ -1,26 +1,33 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useState } from 'react';
 import { useServices } from '../../context/RuntimeContext';
 import createReadyChimeWav from '../../domain/capture/readyChimeWav';
+import useIsAppActive from '../useIsAppActive';
 import useSettings from '../useSettings';
+
+// The audio service plays loops, so the sound is released in the silence after the notes.
+const PLAYBACK_DURATION_MS = 1500;
 
 /** Returns the function that plays the re-arm chime. It is silent unless the voice is muted. */
 export default function useReadyChime() {
   const { audio } = useServices();
   const isVoiceEnabled = useSettings(settings => settings.isVoiceEnabled);
-  const soundPromiseRef = useRef(null);
+  const isAppActive = useIsAppActive();
+  const [isPlaying, setIsPlaying] = useState(false);
 
   useEffect(() => {
-    if (isVoiceEnabled) {
+    if (!isPlaying || !isAppActive) {
       return undefined;
     }
     // The screen still shows the armed state when the sound cannot be loaded.
     const soundPromise = audio.loadSound(createReadyChimeWav()).catch(() => null);
-    soundPromiseRef.current = soundPromise;
+    soundPromise.then(sound => sound?.playLoop());
+    const timerId = setTimeout(() => setIsPlaying(false), PLAYBACK_DURATION_MS);
     return () => {
-      soundPromiseRef.current = null;
+      clearTimeout(timerId);
+      setIsPlaying(false);
       soundPromise.then(sound => sound?.releaseSound());
     };
-  }, [audio, isVoiceEnabled]);
+  }, [audio, isAppActive, isPlaying]);
 
-  return () => soundPromiseRef.current?.then(sound => sound?.playOnce());
+  return () => setIsPlaying(!isVoiceEnabled);
 }
