@@ -83,12 +83,13 @@ function planHypotheses(analysis, frames) {
   'worklet';
 
   const { scene, tasks, timing } = analysis;
+  const type = frames.length > MIN_SCANNED_FRAME_COUNT ? 'longHypothesis' : 'hypothesis';
   const hypotheses = [];
   frames
     .filter((_, index) => ANCHOR_FRAME_INDEXES.includes(index) || index === frames.length - 1)
     .forEach(({ image, blobs }) =>
       blobs.forEach(blob =>
-        addTask(tasks, 'hypothesis', () =>
+        addTask(tasks, type, () =>
           hypotheses.push(createHypothesis(scene, frames, blob, image.timestampMs, timing)),
         ),
       ),

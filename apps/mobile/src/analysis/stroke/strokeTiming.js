@@ -6,8 +6,8 @@
 import { averageMotion } from './motionTrace';
 
 // The extrapolated line passes through these two fractions of the peak rate.
-const LOW_RATE_FRACTION = 0.15;
-const HIGH_RATE_FRACTION = 0.5;
+const LOW_RATE_FRACTION = 0.12;
+const HIGH_RATE_FRACTION = 0.4;
 const MAX_EXTRAPOLATION_MS = 75;
 // The top is within half an entry's duration of the entry with the least motion.
 const MAX_TOP_LEAD_MS = 17;
