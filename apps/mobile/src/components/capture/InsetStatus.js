@@ -9,6 +9,7 @@ import PressableScale from '../../design-system/components/PressableScale';
 import { radii, spacing } from '../../design-system/spacing';
 import { fixedColors } from '../../design-system/themes';
 import { isPaused } from '../../domain/capture/captureSelectors';
+import { DENSE_TEXT_PROPS } from '../denseText';
 import { capturePropType } from './propTypes';
 import getStatusColors from './statusColors';
 
@@ -49,12 +50,7 @@ function InsetStatus({ capture }) {
         {isCapturePaused && <Icon name="play" size={32} />}
       </View>
       <View style={[styles.label, { backgroundColor: colors[background] }]}>
-        <AppText
-          variant="captionStrong"
-          color={content}
-          align="center"
-          maxFontSizeMultiplier={1.15}
-        >
+        <AppText variant="captionStrong" color={content} align="center" {...DENSE_TEXT_PROPS}>
           {label}
         </AppText>
       </View>

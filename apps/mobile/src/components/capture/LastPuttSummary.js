@@ -11,6 +11,7 @@ import { spacing } from '../../design-system/spacing';
 import { MISS_SIDE_COLORS } from '../../design-system/themes';
 import { getMissSide } from '../../domain/puttMetrics';
 import useFormatter from '../../hooks/useFormatter';
+import { DENSE_TEXT_PROPS } from '../denseText';
 import { puttPropType } from '../review/propTypes';
 
 const styles = StyleSheet.create({
@@ -28,10 +29,10 @@ function Metric({ label, quantity: { value, unit }, size, side = undefined }) {
   return (
     <View style={styles.metric}>
       <View style={styles.labels}>
-        <AppText variant="label" color="onOverlayMuted">
+        <AppText variant="label" color="onOverlayMuted" {...DENSE_TEXT_PROPS}>
           {label}
         </AppText>
-        {side && <DirectionLabel side={side} />}
+        {side && <DirectionLabel side={side} {...DENSE_TEXT_PROPS} />}
       </View>
       <MetricValue size={size} value={value} unit={unit} color={MISS_SIDE_COLORS[side]} />
     </View>

@@ -8,6 +8,7 @@ import AppText from '../../design-system/components/AppText';
 import { radii, spacing } from '../../design-system/spacing';
 import { typography } from '../../design-system/typography';
 import useFormatter from '../../hooks/useFormatter';
+import { DENSE_TEXT_PROPS } from '../denseText';
 import { capturePropType } from './propTypes';
 import getStatusColors from './statusColors';
 
@@ -46,7 +47,7 @@ function StatusBanner({ capture, isCompact }) {
           {t(`status.${stateKey}`)}
         </AppText>
       </View>
-      <AppText variant="headline" color={content} align="center">
+      <AppText variant="headline" color={content} align="center" {...DENSE_TEXT_PROPS}>
         {t(`statusHint.${stateKey}`, {
           index: capture.nextPuttIndex,
           distance: formatTargetDistance(capture.targetDistanceM).text,

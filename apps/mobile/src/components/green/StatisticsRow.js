@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../design-system/components/AppText';
 import MetricValue from '../../design-system/components/MetricValue';
 import { spacing } from '../../design-system/spacing';
-import { DENSE_TEXT_PROPS } from './denseText';
+import { DENSE_TEXT_PROPS } from '../denseText';
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },

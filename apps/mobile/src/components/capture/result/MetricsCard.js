@@ -13,6 +13,7 @@ import { spacing } from '../../../design-system/spacing';
 import { MISS_SIDE_COLORS } from '../../../design-system/themes';
 import { getMissSide } from '../../../domain/puttMetrics';
 import useFormatter from '../../../hooks/useFormatter';
+import { DENSE_TEXT_PROPS } from '../../denseText';
 import { puttPropType } from '../../review/propTypes';
 import PuttDiagram from './PuttDiagram';
 
@@ -30,10 +31,10 @@ function LabelledMetric({ label, side = 'onLine', ...metricProps }) {
   return (
     <View style={styles.metric}>
       <View style={styles.labels}>
-        <AppText variant="label" color="textSecondary">
+        <AppText variant="label" color="textSecondary" {...DENSE_TEXT_PROPS}>
           {label}
         </AppText>
-        {side !== 'onLine' && <DirectionLabel side={side} />}
+        {side !== 'onLine' && <DirectionLabel side={side} {...DENSE_TEXT_PROPS} />}
       </View>
       <MetricValue {...metricProps} />
     </View>

@@ -8,6 +8,7 @@ import AppText from '../../../design-system/components/AppText';
 import Icon from '../../../design-system/components/Icon';
 import { radii, spacing } from '../../../design-system/spacing';
 import useFormatter from '../../../hooks/useFormatter';
+import { DENSE_TEXT_PROPS } from '../../denseText';
 
 const TONES = {
   unknown: { icon: 'ellipse-outline', color: 'textSecondary', background: 'surfaceMuted' },
@@ -47,10 +48,12 @@ function CheckTile({ label, checks, okValue = undefined }) {
     >
       <Icon name={tone.icon} size={20} color={tone.color} />
       <View>
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" {...DENSE_TEXT_PROPS}>
           {label}
         </AppText>
-        <AppText variant="label">{problem ? t(`framing.values.${problem}`) : knownValue}</AppText>
+        <AppText variant="label" {...DENSE_TEXT_PROPS}>
+          {problem ? t(`framing.values.${problem}`) : knownValue}
+        </AppText>
       </View>
     </View>
   );
@@ -102,6 +105,7 @@ function FramingChecklist({ assessment = null, ballRangeM = undefined }) {
           variant="label"
           color={adviceColor}
           style={styles.adviceText}
+          {...DENSE_TEXT_PROPS}
         >
           {problem ? t(`framing.advice.${problem}`) : describeAccuracy(t, accuracy)}
         </AppText>

@@ -14,12 +14,10 @@ const styles = StyleSheet.create({
 });
 
 function MarkLabel({ center, radius, viewSize, children }) {
-  const topBarBottom = useTopBarBottom();
+  const bounds = { top: useTopBarBottom(), width: viewSize.width };
   const { size, onLayout } = useLayoutSize();
-  const [left, top] = size
-    ? computeMarkLabelPosition({ center, radius }, size, viewSize.width)
-    : [0, 0];
-  const transform = [{ translateX: left }, { translateY: Math.max(top, topBarBottom) }];
+  const [left, top] = size ? computeMarkLabelPosition({ center, radius }, size, bounds) : [0, 0];
+  const transform = [{ translateX: left }, { translateY: top }];
   return (
     <View style={[styles.label, size ? { transform } : styles.unmeasured]} onLayout={onLayout}>
       {children}

@@ -10,7 +10,7 @@ import { describeSlope } from '../../../domain/green/strokes';
 import { computeOfflineCm } from '../../../domain/puttMetrics';
 import useFormatter from '../../../hooks/useFormatter';
 import { formatLength } from '../../../i18n/greenText';
-import { DENSE_TEXT_PROPS } from '../denseText';
+import { DENSE_TEXT_PROPS } from '../../denseText';
 import { liePropType } from '../propTypes';
 
 const AIM_SIDES = { '-1': 'left', 0: 'straight', 1: 'right' };

@@ -9,6 +9,7 @@ import createThemedStyles from '../../../design-system/createThemedStyles';
 import { radii, spacing } from '../../../design-system/spacing';
 import { createNumeralStyle } from '../../../design-system/typography';
 import { getStimpFt, SPEED_LEVELS } from '../../../domain/green/createRound';
+import { DENSE_TEXT_PROPS } from '../../denseText';
 
 const useStyles = createThemedStyles(({ colors, controlEdge }) => ({
   options: { flexDirection: 'row', gap: spacing.xs },
@@ -54,6 +55,7 @@ function SpeedPicker({ label, speedLevel, onChange }) {
               color={isSelected ? 'onSecondary' : 'textSecondary'}
               numberOfLines={1}
               adjustsFontSizeToFit
+              {...DENSE_TEXT_PROPS}
             >
               {name}
             </AppText>

@@ -11,7 +11,7 @@ import { HOLE_DISTANCE_RANGE_M } from '../../../domain/green/createRound';
 import { countHolePutts, summarizeRound } from '../../../domain/green/roundStatistics';
 import useFormatter from '../../../hooks/useFormatter';
 import { FALL_ARROWS } from '../../../i18n/greenText';
-import { DENSE_TEXT_PROPS } from '../denseText';
+import { DENSE_TEXT_PROPS } from '../../denseText';
 import { holePropType, roundPropType } from '../propTypes';
 import ScoreMark from './ScoreMark';
 
