@@ -100,4 +100,17 @@ describe('sharing', () => {
     expect(shares).toMatchObject([{ type: 'text/csv', url: expect.stringMatching(/\.csv$/) }]);
     expect(String(shares[0].bytes)).toContain(putt.createdAt);
   });
+
+  it("leaves no export or clip after the user's data is deleted", async () => {
+    const { files } = await mockPhone();
+    await seedPutt();
+    await launchAsGuest();
+    await pressTestId('tab-Profile');
+    await pressText('Export my data');
+
+    await pressText('Delete my data');
+    await pressText('Delete');
+
+    expect([...files.keys()]).toEqual([]);
+  });
 });

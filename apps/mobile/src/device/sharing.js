@@ -8,9 +8,11 @@ import { deleteFile } from './files';
 
 const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`;
 
+const deleteExports = () => deleteFile(EXPORT_DIRECTORY);
+
 /** Deletes the previous export, which its receiver has read by now, and returns a new path. */
 async function prepareExportPath(fileName) {
-  await deleteFile(EXPORT_DIRECTORY);
+  await deleteExports();
   await mkdir(EXPORT_DIRECTORY);
   return `${EXPORT_DIRECTORY}/${fileName}`;
 }
@@ -47,4 +49,4 @@ async function shareViewImage({ viewRef, widthPx, heightPx, fileName, message })
   }
 }
 
-export default { shareFile, shareTextFile, shareViewImage };
+export default { deleteExports, shareFile, shareTextFile, shareViewImage };
