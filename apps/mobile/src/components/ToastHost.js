@@ -23,7 +23,7 @@ const TONE_ICONS = {
   info: { name: 'information-circle', color: 'onOverlayMuted' },
 };
 
-const useStyles = createThemedStyles(({ colors, controlEdge }) => ({
+const useStyles = createThemedStyles(({ colors, controlEdge, isDark }) => ({
   position: { position: 'absolute', left: spacing.md, right: spacing.md },
   toast: {
     minHeight: sizes.row,
@@ -31,7 +31,8 @@ const useStyles = createThemedStyles(({ colors, controlEdge }) => ({
     borderWidth: 1,
     borderColor: colors.borderStrong,
     borderRadius: radii.button,
-    backgroundColor: colors.overlay,
+    // In a dark theme, `overlay` is almost the colour of the cards behind it.
+    backgroundColor: isDark ? colors.surfaceMuted : colors.overlay,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.3)',
     flexDirection: 'row',
     alignItems: 'center',

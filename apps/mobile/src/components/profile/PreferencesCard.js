@@ -18,7 +18,7 @@ function SettingRow({ name, icon, values }) {
   const title = t(`${name}.title`);
 
   return (
-    <ControlRow icon={icon} title={title} controlWidth={156} isAlwaysStacked={values.length > 2}>
+    <ControlRow icon={icon} title={title} controlWidth={152} isAlwaysStacked={values.length > 2}>
       <SegmentedControl
         label={title}
         options={values.map(option => ({ value: option, label: t(`${name}.${option}`) }))}

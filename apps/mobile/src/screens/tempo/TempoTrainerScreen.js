@@ -78,7 +78,7 @@ export default function TempoTrainerScreen() {
       </Card>
       <BpmCard bpm={tempoBpm} onChange={bpm => updateSettings({ tempoBpm: bpm })} />
       <Card padding="horizontal" style={styles.ratioCard}>
-        <ControlRow title={t('ratio')} subtitle={t('ratioDescription')} controlWidth={148}>
+        <ControlRow title={t('ratio')} subtitle={t('ratioDescription')} controlWidth={132}>
           <SegmentedControl
             label={t('ratio')}
             options={RATIO_OPTIONS}
