@@ -17,10 +17,15 @@ const expectText = text => expect(screen.getByText(text)).toBeOnTheScreen();
 const setConnectionType = ({ network }, type) =>
   act(async () => network.controls.setConnectionType(type));
 
-it('shows that guest putts have synced, and when the phone is offline', async () => {
-  const { server, services } = await renderProfile();
+it('shows that guest putts have synced', async () => {
+  const { server } = await renderProfile();
+
   expectText(/All putts synced/);
   expect(server.getRecords(EMAIL).putts).toHaveLength(1);
+});
+
+it('shows that the phone is offline', async () => {
+  const { services } = await renderProfile();
 
   await setConnectionType(services, 'none');
 
