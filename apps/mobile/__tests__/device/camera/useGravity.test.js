@@ -43,6 +43,6 @@ describe('useGravity', () => {
   it('reports once that the sensor gives no reading', () => {
     const { onError } = sampleGravity(NO_READING, NO_READING, 10000);
 
-    expect(onError).toHaveBeenCalledTimes(1);
+    expect(onError.mock.calls).toEqual([[expect.objectContaining({ code: 'noGravity' })]]);
   });
 });

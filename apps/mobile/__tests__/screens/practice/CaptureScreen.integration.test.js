@@ -48,6 +48,13 @@ describe('Setup', () => {
     expect(screen.getByText('No camera found')).toBeOnTheScreen();
   });
 
+  it('says when the phone has no gravity sensor', async () => {
+    const { camera } = await openSetup();
+    await act(async () => camera.view.props.onError({ code: 'noGravity' }));
+
+    expect(screen.getByText("Can't read the phone's tilt")).toBeOnTheScreen();
+  });
+
   it('keeps a running camera mounted when the list of cameras changes', async () => {
     const services = await startSession();
     services.camera.controls.setCameraAvailable(false);

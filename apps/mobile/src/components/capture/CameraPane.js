@@ -24,10 +24,10 @@ function CameraPane({ store, position, isActive, style, renderOverlay, children 
   const hasGeometry = useStore(store, state => state.geometry !== null);
   const { attachCamera, dispatchEvent, setGeometry } = store.getState();
 
-  const reportError = useStableCallback(() => {
+  const reportError = useStableCallback(error => {
     // Another app may take an inactive camera, as in a video call. It starts again on return.
     if (isActive) {
-      dispatchEvent({ type: 'cameraFailed' });
+      dispatchEvent({ type: 'cameraFailed', errorCode: error.code });
     }
   });
 

@@ -1,4 +1,4 @@
-/** Fills the screen when the camera is denied, missing or has failed. */
+/** Fills the screen when the camera is denied, missing or has failed, or gravity is unknown. */
 
 import PropTypes from 'prop-types';
 import { useNavigation } from '@react-navigation/native';
@@ -71,7 +71,7 @@ function CameraProblem({ problem, onRetry = undefined }) {
 }
 
 CameraProblem.propTypes = {
-  problem: PropTypes.oneOf(['denied', 'unavailable', 'failed']).isRequired,
+  problem: PropTypes.oneOf(['denied', 'unavailable', 'failed', 'noGravity']).isRequired,
   onRetry: PropTypes.func,
 };
 

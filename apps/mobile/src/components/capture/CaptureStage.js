@@ -66,7 +66,10 @@ function CaptureStage({ capture, insetStyle = undefined, children }) {
           {reason === 'saveFailed' ? (
             <SaveProblem capture={capture} />
           ) : (
-            <CameraProblem problem="failed" onRetry={store.getState().restartCamera} />
+            <CameraProblem
+              problem={capture.cameraErrorCode === 'noGravity' ? 'noGravity' : 'failed'}
+              onRetry={store.getState().restartCamera}
+            />
           )}
         </View>
       )}

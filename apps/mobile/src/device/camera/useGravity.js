@@ -41,7 +41,8 @@ export default function useGravity({ isEnabled, onGravity, onError }) {
       }
       emptySampleCount += 1;
       if (emptySampleCount === MAX_EMPTY_SAMPLE_COUNT) {
-        onError(new Error(`The gravity sensor gave no reading in ${emptySampleCount} samples.`));
+        const message = `The gravity sensor gave no reading in ${emptySampleCount} samples.`;
+        onError(Object.assign(new Error(message), { code: 'noGravity' }));
       }
     }
 

@@ -12,6 +12,7 @@
  * @property {boolean} wasArmedAtImpact False when the ball moved while a putt was still shown.
  * @property {boolean} hasPhoneMoved The line must be confirmed before the next putt.
  * @property {boolean} hasCameraError
+ * @property {string | null} cameraErrorCode The `code` of the latest camera error.
  * @property {number | null} noBallSinceMs On the clock of the frames.
  * @property {object | null} outcome The `puttMeasured` or `puttFailed` event that awaits storage.
  * @property {object | null} putt The stored putt that is shown.
@@ -32,6 +33,7 @@ export const INITIAL_CAPTURE_STATE = {
   wasArmedAtImpact: false,
   hasPhoneMoved: false,
   hasCameraError: false,
+  cameraErrorCode: null,
   noBallSinceMs: null,
   outcome: null,
   putt: null,
@@ -60,7 +62,10 @@ const FLAG_UPDATES = {
   ballLost: () => ({ isBallReady: false }),
   impact: state => ({ isBallReady: false, wasArmedAtImpact: state.status === 'armed' }),
   phoneMoved: state => ({ hasPhoneMoved: state.hasPhoneMoved || state.reason !== 'setup' }),
-  cameraFailed: () => ({ hasCameraError: true }),
+  cameraFailed: (state, { errorCode = null }) => ({
+    hasCameraError: true,
+    cameraErrorCode: errorCode,
+  }),
   suspended: () => ({ isSuspended: true, isBallReady: false }),
   unsuspended: () => ({ isSuspended: false }),
 };
@@ -177,7 +182,7 @@ function clearStaleFields(state) {
 /** @returns {CaptureState} `state` itself when `event` does not concern it. */
 export function reduceCapture(state, event) {
   const stateName = state.reason ? `${state.status}.${state.reason}` : state.status;
-  const flags = FLAG_UPDATES[event.type]?.(state);
+  const flags = FLAG_UPDATES[event.type]?.(state, event);
   const flaggedState = flags ? { ...state, ...flags } : state;
   const nextState = TRANSITIONS[stateName][event.type]?.(flaggedState, event) ?? flaggedState;
   return nextState === state ? state : clearStaleFields(nextState);
