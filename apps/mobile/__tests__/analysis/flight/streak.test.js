@@ -11,6 +11,7 @@ import {
 } from '../../../test/imageBuilders';
 
 const { scene, path } = buildPuttScene();
+const carpetScene = buildPuttScene({ ground: COARSE_CARPET, luma: 195 }).scene;
 const MOVED_BALL = { ...BALL, x: 300, y: 104 };
 
 function buildMatch(layers, blurPx) {
@@ -33,10 +34,9 @@ describe('streak', () => {
     expect(getErrorPx(locateStreak(scene, path, match, 100), MOVED_BALL)).toBeLessThan(2);
   });
 
-  it('locates a ball as bright as the carpet by the texture that it hides', () => {
-    const carpet = buildPuttScene({ ground: COARSE_CARPET, luma: 195 });
-    const match = buildMatch([COARSE_CARPET, paintDisc(MOVED_BALL, { luma: 195, blurPx: 40 })], 40);
-    expect(getErrorPx(locateStreak(carpet.scene, path, match, 40), MOVED_BALL)).toBeLessThan(2);
+  it.each([0, 40])('locates a ball as bright as the carpet, with a blur of %d pixels', blurPx => {
+    const match = buildMatch([COARSE_CARPET, paintDisc(MOVED_BALL, { luma: 195, blurPx })], blurPx);
+    expect(getErrorPx(locateStreak(carpetScene, path, match, blurPx), MOVED_BALL)).toBeLessThan(2);
   });
 
   it('rejects a putter head by its width', () => {

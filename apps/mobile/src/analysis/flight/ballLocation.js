@@ -13,8 +13,8 @@ import { getPathCircles, getPathDistancesM } from './ballPath';
 import { locateStreak, measureExposureMs } from './streak';
 
 const MAX_OUTLINE_BLUR_RADII = 1.5;
-// Just above the weight of the poorest outline, so a streak is chosen only when outlines fail.
-const STREAK_WEIGHT = 0.06;
+// That of an outline with 32% support. Rough ground gives a false outline almost as much.
+const STREAK_WEIGHT = 0.1;
 // Nearer than this, the background shows the resting ball instead of the ground.
 const MIN_STREAK_DISTANCE_RADII = 2;
 const MIN_SUPPORT = 0.22;

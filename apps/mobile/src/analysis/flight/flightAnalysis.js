@@ -51,6 +51,16 @@ function planTrials(analysis, hypotheses, onFinish) {
   });
 }
 
+/** After a failed attempt with `attemptedBlur`, prefers the other way of locating the ball. */
+function selectCandidate(ranking, attemptedBlur) {
+  'worklet';
+
+  const [best] = ranking;
+  const isAlternative = ({ hypothesis, blur }) =>
+    hypothesis === best.hypothesis && blur.isStreak !== attemptedBlur?.isStreak;
+  return ranking.find(isAlternative) ?? best;
+}
+
 /** Tries the best hypothesis, and its rivals unless it is clearly round and none is faster. */
 function planSelection(analysis, hypotheses) {
   'worklet';
@@ -74,7 +84,9 @@ function planSelection(analysis, hypotheses) {
       const ranking = leaders
         .concat(candidates)
         .sort((a, b) => rankCandidate(b) - rankCandidate(a));
-      planRefinement(analysis, ranking[0]);
+      const candidate = selectCandidate(ranking, analysis.attemptedBlur);
+      analysis.attemptedBlur = candidate.blur;
+      planRefinement(analysis, candidate);
     });
   });
 }
@@ -132,6 +144,7 @@ export function createFlightAnalysis(groundFrame, ball, background, history) {
     history,
     frames: [],
     timing: null,
+    attemptedBlur: null,
     hasAllFrames: false,
     outcome: null,
   };

@@ -1,12 +1,12 @@
 /** Measures motion blur, and locates a ball that is blurred into a streak with no round outline. */
 
 import { getOutlineShape } from '../outline/outlineShape';
+import { findLevelCrossings, PIXELS_PER_SAMPLE, sampleOpacityProfile } from './opacityProfile';
 
 const SAMPLES_PER_RADIUS = 6;
 const ALONG_BAND_RADII = 0.5;
 // The mean length of a sharp ball within that band.
 const BAND_CHORD_RADII = 1.9;
-const BAND_SAMPLE_COUNT = 9;
 const MIN_CONTRAST_LUMA = 6;
 const TEXTURE_WEIGHT = 4;
 const LEAD_RADII = 3.5;
@@ -18,75 +18,32 @@ const END_LEVEL = 0.25;
 const MIN_WIDTH_RADII = 1.1;
 const MAX_WIDTH_RADII = 2.7;
 
-/**
- * Returns the ball's opacity along a line through `center`, from `band.fromPx` to `band.toPx`. Each
- * value is a least-squares estimate from `band.halfWidthPx` on both sides: how far the pixels moved
- * from the background's luma toward the ball's. A shadow moves them the other way. Steps between
- * pixels count extra: a ball hides the ground's texture even where it is no brighter.
- */
-function sampleProfile(scene, match, center, band) {
+/** Returns the ball's opacity along `band`, from luma and texture together. */
+function measureOpacities(scene, match, center, band) {
   'worklet';
 
-  const { pixels, offset, rowStride, width, bottom } = match.image;
-  const { unitX, unitY, fromPx, toPx } = band;
-  const { gain } = match.blob;
-  const backgroundPixels = scene.background.pixels;
-  const ballLuma = gain * scene.ballLuma;
-  const sampleCount = BAND_SAMPLE_COUNT;
-  const acrossX = (-2 * band.halfWidthPx * unitY) / (sampleCount - 1);
-  const acrossY = (2 * band.halfWidthPx * unitX) / (sampleCount - 1);
-  const textureWeight = TEXTURE_WEIGHT;
-  const minEnergy = sampleCount * MIN_CONTRAST_LUMA ** 2;
-  const profile = [];
-  for (let alongPx = fromPx; alongPx <= toPx; alongPx += match.radiusPx / SAMPLES_PER_RADIUS) {
-    let x = center.x + alongPx * unitX + band.halfWidthPx * unitY;
-    let y = center.y + alongPx * unitY - band.halfWidthPx * unitX;
-    let previousContrast = 0;
-    let previousChange = 0;
-    let product = 0;
-    let energy = minEnergy;
-    for (let index = 0; index < sampleCount; index += 1) {
-      if (x >= 0 && x < width && y >= 0 && y < bottom) {
-        const pixelIndex = offset + (y | 0) * rowStride + (x | 0);
-        const groundLuma = gain * backgroundPixels[pixelIndex];
-        const contrastLuma = ballLuma - groundLuma;
-        const changeLuma = pixels[pixelIndex] - groundLuma;
-        const textureLuma = index === 0 ? 0 : contrastLuma - previousContrast;
-        product +=
-          changeLuma * contrastLuma + textureWeight * (changeLuma - previousChange) * textureLuma;
-        energy += contrastLuma * contrastLuma + textureWeight * textureLuma * textureLuma;
-        previousContrast = contrastLuma;
-        previousChange = changeLuma;
-      }
-      x += acrossX;
-      y += acrossY;
-    }
-    profile.push(Math.max(0, product / energy));
-  }
-  return profile;
+  const minEnergy = PIXELS_PER_SAMPLE * MIN_CONTRAST_LUMA ** 2;
+  return sampleOpacityProfile(scene, match, center, band).map(sample => {
+    const product = sample.lumaProduct + TEXTURE_WEIGHT * sample.textureProduct;
+    const energy = sample.lumaEnergy + TEXTURE_WEIGHT * sample.textureEnergy;
+    return Math.max(0, product / (minEnergy + energy));
+  });
 }
 
 /** Returns where the region at `center` starts and ends along `band`; NaN beyond the band. */
 function measureExtent(scene, match, center, band) {
   'worklet';
 
-  const profile = sampleProfile(scene, match, center, band).map(
+  const stepPx = match.radiusPx / SAMPLES_PER_RADIUS;
+  const profile = measureOpacities(scene, match, center, { ...band, stepPx }).map(
     (value, index, values) => (values[index - 1] ?? value) + value + (values[index + 1] ?? value),
   );
-  const stepPx = match.radiusPx / SAMPLES_PER_RADIUS;
   const nearStart = Math.max(0, Math.round(-band.fromPx / stepPx) - SAMPLES_PER_RADIUS);
   const peak = Math.max(...profile.slice(nearStart, nearStart + 2 * SAMPLES_PER_RADIUS));
   const floor = Math.min(...profile);
   const level = floor + END_LEVEL * (peak - floor);
-  const findEndPx = direction => {
-    let index = profile.indexOf(peak, nearStart);
-    while (profile[index + direction] > level) {
-      index += direction;
-    }
-    const fraction = (profile[index] - level) / (profile[index] - profile[index + direction]);
-    return band.fromPx + (index + direction * fraction) * stepPx;
-  };
-  return { startPx: findEndPx(-1), endPx: findEndPx(1) };
+  const [start, end] = findLevelCrossings(profile, profile.indexOf(peak, nearStart), level);
+  return { startPx: band.fromPx + start * stepPx, endPx: band.fromPx + end * stepPx };
 }
 
 function measureLength(scene, path, match, maxBlurPx) {
@@ -140,7 +97,7 @@ export function locateStreak(scene, path, match, blurPx) {
     unitY: unitX,
     fromPx: -SIDE_RADII * radiusPx,
     toPx: SIDE_RADII * radiusPx,
-    halfWidthPx: blurPx / 3,
+    halfWidthPx: Math.max(blurPx / 3, ALONG_BAND_RADII * radiusPx),
   });
   const widthRadii = (endPx - startPx) / radiusPx;
   if (!(widthRadii >= MIN_WIDTH_RADII && widthRadii <= MAX_WIDTH_RADII)) {

@@ -13,12 +13,14 @@ const TASK_COSTS = {
   hypothesis: 6,
   longHypothesis: 13,
   exposure: 16,
-  streak: 9,
+  streak: 14,
   outlineSearch: 43,
   outlineFit: 20,
   track: 27,
   result: 36,
+  radiusCheck: 44,
 };
+// Every task must fit beside a `frameCopy`, or a deferred analysis would never finish.
 const FRAME_BUDGET = 70;
 
 /**

@@ -9,9 +9,11 @@
  * @property {(import('./ballLocation').Observation | null)[]} observations
  */
 
+import { CONCLUSIVE_SUPPORT } from '../detection/ballVerification';
 import { computeQuantile } from '../math/statistics';
 import { locateMatchedBall, locatePredictedBall } from './ballLocation';
 import { getPathCircles } from './ballPath';
+import { isRadiusPlausible } from './radiusCheck';
 import { getRollDistancesM } from './rollModel';
 import { addTask } from './taskQueue';
 import { fitTrack } from './trackFit';
@@ -69,12 +71,20 @@ function isObserved(observations, match) {
   return observations.some(point => point.timestampMs === match.image.timestampMs);
 }
 
-function finishAnalysis(analysis, track) {
+function finishAnalysis(analysis, blur, track) {
   'worklet';
 
-  analysis.onOutcome(
-    track === null ? { type: 'trackLost' } : evaluateTrack(analysis.scene, track, analysis.timing),
-  );
+  const { scene, tasks, timing, onOutcome } = analysis;
+  const outcome = track === null ? { type: 'trackLost' } : evaluateTrack(scene, track, timing);
+  if (outcome.type !== 'measured' || scene.ball.support >= CONCLUSIVE_SUPPORT) {
+    onOutcome(outcome);
+    return;
+  }
+  addTask(tasks, 'radiusCheck', () => {
+    const matches = predictMatches(analysis, track);
+    const isPlausible = isRadiusPlausible(scene, track.path, matches, blur.exposureMs);
+    onOutcome(isPlausible ? outcome : { type: 'implausibleTrack' });
+  });
 }
 
 /** Looks again, at the fitted position, in the frames that gave no good observation. */
@@ -97,7 +107,7 @@ function planGapFilling(analysis, blur, track) {
       ),
     );
   addTask(tasks, 'result', () =>
-    finishAnalysis(analysis, fitObservations(scene, blur, observations, track.roll)),
+    finishAnalysis(analysis, blur, fitObservations(scene, blur, observations, track.roll)),
   );
 }
 
@@ -118,7 +128,7 @@ function planCompletion(analysis, blur, track) {
   'worklet';
 
   if (track === null) {
-    finishAnalysis(analysis, track);
+    finishAnalysis(analysis, blur, track);
   } else {
     addTask(
       analysis.tasks,

@@ -12,8 +12,6 @@ import { MIN_TRACK_FRAME_COUNT } from './trackHypotheses';
 const SPEED_FRAME_COUNT = 10;
 const MIN_TRAVEL_M = 0.05;
 const MAX_SPEED_MPS = 8;
-// The resting radius scales the speed, and a shorter arc does not determine it.
-const MIN_REST_SUPPORT = 0.47;
 const MIN_SEEN_FRACTION = 0.5;
 const MAX_UNNOTICED_SHIFT_PX = 3;
 const MAX_START_OFFSET_RADII = 0.6;
@@ -155,7 +153,6 @@ export function evaluateTrack(scene, fittedTrack, timing) {
   }
   const speedMps = measureSpeedMps(track, timing.frameTimesMs);
   const isPlausible =
-    scene.ball.support >= MIN_REST_SUPPORT &&
     speedMps > 0 &&
     speedMps <= MAX_SPEED_MPS &&
     Math.abs(path.angleDeg) <= MAX_START_ANGLE_DEG &&
