@@ -37,13 +37,13 @@ describe('resting ball', () => {
     expect(isRestingAfter(ground, layers)).toBe(false);
   });
 
-  it('corrects a first outline that covered only part of the ball', () => {
-    const rest = createRestingBall(
-      { ...BALL, y: BALL.y - 6, radiusPx: 14, support: 0.4, score: 1 },
-      0,
-    );
+  it.each([
+    ['covered only part of the ball', { y: BALL.y - 6, radiusPx: 14 }],
+    ['included ground beside the ball', { y: BALL.y + 2, radiusPx: 29 }],
+  ])('corrects a first outline that %s', (_, outline) => {
+    const rest = createRestingBall({ ...BALL, ...outline, support: 0.4, score: 1 }, 0);
     const image = buildImage([GRASS, paintDisc(BALL)]);
-    for (let index = 1; index <= 15; index += 1) {
+    for (let index = 1; index <= 24; index += 1) {
       refineRestingBall(rest, CAMERA, { ...image, timestampMs: 33 * index });
     }
     expect(getErrorPx(rest.circle, BALL)).toBeLessThan(0.2);

@@ -5,7 +5,6 @@ import { createTileScan, stepTileScan } from './tileScan';
 
 // Likeliest scale first. Together they cover radii of 5 to 88 pixels.
 const CELL_SIZES_PX = [2.8, 1.7, 4.7, 1, 8];
-const USUAL_SCALE_COUNT = 3;
 const MIN_RADIUS_CELLS = 5;
 const MAX_RADIUS_CELLS = 11;
 const TAP_REACH_PX = 14;
@@ -63,10 +62,7 @@ export function stepBallLock(lock, camera, image) {
     lock.ball,
   );
   // A partial outline at the tap is enough, because the resting ball's later fits correct it.
-  const isFound =
-    lock.ball !== null &&
-    containsPoint(lock.ball, lock.point) &&
-    lock.scanCount >= USUAL_SCALE_COUNT;
+  const isFound = lock.ball !== null && containsPoint(lock.ball, lock.point);
   return (
     isConclusive(lock.ball, lock.point) ||
     (isFound && lock.scan === null) ||

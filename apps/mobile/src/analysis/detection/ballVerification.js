@@ -10,7 +10,7 @@ export const CONCLUSIVE_SUPPORT = 0.65;
 // From behind a low phone the putter hides the lower half of the ball.
 const MIN_SUPPORT = 0.33;
 // Any speck has a few pixels of round outline.
-const MIN_SUPPORTED_ARC_PX = 34;
+const MIN_SUPPORTED_ARC_PX = 30;
 // The end of a putter touches a circle on three sides, but each only briefly.
 const MIN_ARC_RAD = 1.2;
 const MIN_CONTRAST_LUMA = 8;

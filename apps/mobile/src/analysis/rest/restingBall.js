@@ -20,7 +20,8 @@ const FIT_INTERVAL_MS = 50;
 const MIN_FRAMES_PER_FIT = 3;
 const MAX_FIT_COUNT = 40;
 const MIN_BEST_SCORE_RATIO = 0.92;
-const ENCLOSING_SEARCH_PERIOD = 3;
+const RIVAL_SEARCH_PERIOD = 3;
+const INNER_RADIUS_FACTOR = 0.8;
 const ENCLOSING_RADIUS_FACTOR = 1.4;
 const MAX_ENCLOSING_GAP_RADII = 0.25;
 
@@ -98,7 +99,7 @@ export function createRestingBall(circle, timestampMs) {
     roughnessLuma: Infinity,
     foundMs: timestampMs,
     fitMs: timestampMs,
-    enclosingOutline: null,
+    rivalOutline: null,
     fitCount: 0,
     framesSinceFit: 0,
   };
@@ -145,6 +146,13 @@ function findEnclosingOutline(camera, image, circle) {
   return Math.abs(gapPx) <= MAX_ENCLOSING_GAP_RADII * radiusPx ? ball : null;
 }
 
+/** An incomplete outline may also include the ball's shadow, or tufts of carpet beside it. */
+function findInnerOutline(camera, image, { x, y, radiusPx }) {
+  'worklet';
+
+  return findRoughOutline(camera, image, { x, y, radiusPx: INNER_RADIUS_FACTOR * radiusPx });
+}
+
 /** Improves `rest.circle` from `image` when a measurement is due, and returns whether it was. */
 export function refineRestingBall(rest, camera, image) {
   'worklet';
@@ -157,11 +165,12 @@ export function refineRestingBall(rest, camera, image) {
     return false;
   }
   const { circle } = rest;
-  if (circle.support < CONCLUSIVE_SUPPORT && rest.fitCount % ENCLOSING_SEARCH_PERIOD === 1) {
-    rest.enclosingOutline = findEnclosingOutline(camera, image, circle);
+  if (circle.support < CONCLUSIVE_SUPPORT && rest.fitCount % RIVAL_SEARCH_PERIOD === 1) {
+    const findRival = rest.fitCount % 2 === 0 ? findInnerOutline : findEnclosingOutline;
+    rest.rivalOutline = findRival(camera, image, circle);
   } else {
-    const fit = measureOutline(createStillView(camera, image), rest.enclosingOutline ?? circle);
-    rest.enclosingOutline = null;
+    const fit = measureOutline(createStillView(camera, image), rest.rivalOutline ?? circle);
+    rest.rivalOutline = null;
     rest.fits = rest.fits.slice(1 - MAX_FIT_COUNT).concat([fit]);
     rest.circle = combineBestFits(rest.fits);
   }
