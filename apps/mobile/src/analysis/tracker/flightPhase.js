@@ -4,17 +4,18 @@ import { addFlightImage, createFlightAnalysis, endFlightImages } from '../flight
 import { clearFlightFrames, storeFlightFrame, storeRestFrame } from '../flight/frameStore';
 import { runTasks } from '../flight/taskQueue';
 import { getVisibleSegment } from '../geometry/targetLine';
-import { isBallResting } from '../rest/restingBall';
 import { hasForwardStroke, measureTempo } from '../stroke/strokeMonitor';
 import { failPutt, finishPutt, loseBall } from './trackerState';
 
 const RETURN_CHECK_INTERVAL_MS = 25;
-// Higher than for a resting ball, because the putter passes through the same position.
-const MIN_RETURN_VISIBLE_FRACTION = 0.5;
 // Longer than a practice stroke hides the ball.
 const OCCLUSION_TIMEOUT_MS = 600;
 // A slower ball counts only after a stroke, because a raked ball can roll like this too.
 const MIN_UNAMBIGUOUS_SPEED_MPS = 0.6;
+
+// The runtime compiles each worklet on its first call, which takes longer than a frame at such
+// rates. The analysis therefore waits until the frames that it needs are stored.
+const MIN_DEFERRED_ANALYSIS_FPS = 180;
 
 function captureFrame(tracker, image) {
   'worklet';
@@ -31,7 +32,11 @@ function captureFrame(tracker, image) {
   }
 }
 
-export function startFlight(tracker, groundFrame, image) {
+/**
+ * `hasBallReturned(image)` comes from the rest phase, whose copy of the outline fit is already
+ * compiled.
+ */
+export function startFlight(tracker, groundFrame, image, hasBallReturned) {
   'worklet';
 
   const { backgrounds, history } = tracker.frameStore;
@@ -41,10 +46,14 @@ export function startFlight(tracker, groundFrame, image) {
     impactMs: (history[history.length - 1].timestampMs + image.timestampMs) / 2,
     returnCheckMs: image.timestampMs,
     isAnnounced: false,
+    isDeferred: tracker.status.fps >= MIN_DEFERRED_ANALYSIS_FPS,
+    hasBallReturned,
   };
   clearFlightFrames(tracker.frameStore);
   captureFrame(tracker, image);
-  runTasks(tracker.flight.analysis.tasks, ['returnCheck', 'frameCopy']);
+  if (!tracker.flight.isDeferred) {
+    runTasks(tracker.flight.analysis.tasks, ['returnCheck', 'frameCopy']);
+  }
 }
 
 /** Ends the flight, and returns true, when the ball is still in its position. */
@@ -53,7 +62,7 @@ function checkReturn(tracker, image) {
 
   const { flight, rest } = tracker;
   flight.returnCheckMs = image.timestampMs;
-  if (isBallResting(rest, tracker.camera, image, MIN_RETURN_VISIBLE_FRACTION)) {
+  if (flight.hasBallReturned(image)) {
     storeRestFrame(tracker.frameStore, image, rest.circle);
     tracker.flight = null;
     if (flight.isAnnounced) {
@@ -122,9 +131,14 @@ export function stepFlightPhase(tracker, image) {
   const finishedTypes = isCheckDue ? ['returnCheck'] : [];
   if (!hasAllFrames) {
     captureFrame(tracker, image);
+  }
+  // The frames of a deferred analysis are short, so it keeps the smaller budget after the copies.
+  if (!hasAllFrames || flight.isDeferred) {
     finishedTypes.push('frameCopy');
   }
-  runTasks(flight.analysis.tasks, finishedTypes);
+  if (hasAllFrames || !flight.isDeferred) {
+    runTasks(flight.analysis.tasks, finishedTypes);
+  }
   if (flight.analysis.outcome !== null) {
     reportOutcome(tracker, flight.analysis.outcome);
   }

@@ -11,6 +11,8 @@ import { getGroundFrame, getReferenceBall, loseBall, startResting } from './trac
 const MIN_REST_MS = 250;
 // The share of its usual outline that a ball must keep; the putter may hide the rest.
 const MIN_VISIBLE_FRACTION = 0.3;
+// Higher once the ball was missed, because the putter passes through the same position.
+const MIN_RETURN_VISIBLE_FRACTION = 0.5;
 // A ball replaces the armed one when it rests this much nearer to the first ball's position.
 const MIN_REPLACEMENT_GAIN_RADII = 3;
 const MIN_REPLACEMENT_SUPPORT = 0.55;
@@ -98,6 +100,8 @@ export function stepRestPhase(tracker, image, hasSpareTime) {
     loseBall(tracker);
   } else {
     tracker.isLineFixed = true;
-    startFlight(tracker, groundFrame, image);
+    startFlight(tracker, groundFrame, image, laterImage =>
+      isBallResting(rest, tracker.camera, laterImage, MIN_RETURN_VISIBLE_FRACTION),
+    );
   }
 }
